@@ -1,0 +1,164 @@
+"""Production settings. Secrets and addresses have no defaults; see .env.example."""
+
+from datetime import timedelta
+from typing import Any
+
+from config.environment import REPOSITORY_DIRECTORY, SERVER_DIRECTORY, env
+
+SECRET_KEY = env.str("SECRET_KEY")
+SECRET_KEY_FALLBACKS = env.list("SECRET_KEY_FALLBACKS", default=[])
+DEBUG = False
+ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
+CONTENT_DIRECTORY = REPOSITORY_DIRECTORY / "content"
+
+INSTALLED_APPS = [
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.postgres",
+    "rest_framework",
+    "drf_spectacular",
+    "channels",
+    "accounts",
+    "billing",
+    "media_files",
+    "talks",
+]
+MIDDLEWARE = [
+    "config.request_logging.RequestLoggingMiddleware",
+    "django.middleware.security.SecurityMiddleware",
+    "django.middleware.common.CommonMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+]
+ROOT_URLCONF = "config.urls"
+APPEND_SLASH = False
+TEMPLATES: list[dict[str, Any]] = [
+    {"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}
+]
+AUTH_USER_MODEL = "accounts.User"
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+TIME_ZONE = "UTC"
+
+# Transport security. TLS ends at a proxy; uvicorn's --forwarded-allow-ips names it.
+SECURE_SSL_REDIRECT = True
+SECURE_REDIRECT_EXEMPT = [r"^health$", r"^ready$"]
+SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+SESSION_COOKIE_SECURE = True
+CSRF_COOKIE_SECURE = True
+
+# Request bodies. The first pattern that matches the path applies.
+MAX_CLIP_BYTES = 2 * 1024 * 1024
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
+REQUEST_BODY_LIMITS = [
+    (r"^/talks/[^/]+/turns$", MAX_CLIP_BYTES + MULTIPART_OVERHEAD_BYTES),
+    (r"", 64 * 1024),
+]
+
+# PostgreSQL, Redis and object storage.
+DATABASES = {"default": env.db("DATABASE_URL")}
+DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+    "min_size": 2,
+    "max_size": env.int("DATABASE_POOL_SIZE", default=16),
+    "timeout": 10,
+}
+REDIS_URL = env.str("REDIS_URL")
+CACHES: dict[str, dict[str, Any]] = {
+    "default": {
+        "BACKEND": "django.core.cache.backends.redis.RedisCache",
+        "LOCATION": REDIS_URL,
+        "OPTIONS": {"socket_connect_timeout": 1, "socket_timeout": 1},
+    }
+}
+CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
+    "default": {
+        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        # channels-redis blocks for 5 s on an idle socket, so socket_timeout must be longer.
+        "CONFIG": {
+            "hosts": [{"address": REDIS_URL, "socket_timeout": 15, "socket_connect_timeout": 1}]
+        },
+    }
+}
+STORAGES: dict[str, dict[str, Any]] = {
+    "default": {
+        "BACKEND": "storages.backends.s3.S3Storage",
+        "OPTIONS": {
+            "endpoint_url": env.str("STORAGE_ENDPOINT_URL"),
+            "bucket_name": env.str("STORAGE_BUCKET"),
+            "access_key": env.str("STORAGE_ACCESS_KEY"),
+            "secret_key": env.str("STORAGE_SECRET_KEY"),
+        },
+    },
+    "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+}
+STATIC_ROOT = SERVER_DIRECTORY / "staticfiles"
+STATIC_URL = "static/"
+
+# Background jobs.
+CELERY_BROKER_URL = REDIS_URL
+CELERY_TASK_ACKS_LATE = True
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
+
+# HTTP API.
+REST_FRAMEWORK: dict[str, Any] = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["rest_framework_simplejwt.authentication.JWTAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_SCHEMA_CLASS": "config.schema.ApiSchema",
+    "DEFAULT_THROTTLE_CLASSES": ["config.throttling.ScopedThrottle"],
+    "DEFAULT_THROTTLE_RATES": {
+        "default": "240/min",
+        "sign_in": "30/min",
+        "session": "120/min",
+        "talk_start": "10/min",
+        "turn": "30/min",
+        "audio": "600/min",
+    },
+    "EXCEPTION_HANDLER": "config.errors.handle_exception",
+    # uvicorn resolves the client address, so X-Forwarded-For is not read again.
+    "NUM_PROXIES": 0,
+    "COERCE_DECIMAL_TO_STRING": False,
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+}
+SPECTACULAR_SETTINGS: dict[str, Any] = {
+    "TITLE": "Kailiao API",
+    "VERSION": "1.0.0",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_SUFFIX": "",
+    "ENUM_NAME_OVERRIDES": {
+        "ErrorCode": "config.errors.ErrorCode",
+    },
+}
+SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(minutes=30)}
+
+# Sign in with Apple.
+APPLE_CLIENT_ID = env.str("APPLE_CLIENT_ID")
+APPLE_TEAM_ID = env.str("APPLE_TEAM_ID")
+APPLE_KEY_ID = env.str("APPLE_KEY_ID")
+APPLE_PRIVATE_KEY = env.str("APPLE_PRIVATE_KEY", multiline=True)
+APPLE_PROVIDER = "accounts.apple.AppleProvider"
+APP_REDIRECT_URI_PATTERNS = [r"kailiao://[\w/-]*"]
+# Fernet keys for Apple's refresh tokens. The first encrypts; all decrypt.
+TOKEN_ENCRYPTION_KEYS = env.list("TOKEN_ENCRYPTION_KEYS")
+
+LOGGING: dict[str, Any] = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"default": {"()": "config.request_logging.JsonFormatter"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
+    "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="INFO")},
+    "loggers": {
+        "django": {"handlers": [], "level": "ERROR"},
+        "httpx": {"level": "WARNING"},
+        # These log whole URLs, which hold audio signatures and socket tickets.
+        "uvicorn.access": {"handlers": [], "level": "WARNING"},
+        "uvicorn.error": {"level": "WARNING"},
+    },
+}
