@@ -20,6 +20,8 @@ INSTALLED_APPS = [
     "channels",
     "accounts",
     "billing",
+    "lexicon",
+    "tutor",
     "media_files",
     "talks",
 ]
@@ -147,6 +149,22 @@ APPLE_PROVIDER = "accounts.apple.AppleProvider"
 APP_REDIRECT_URI_PATTERNS = [r"kailiao://[\w/-]*"]
 # Fernet keys for Apple's refresh tokens. The first encrypts; all decrypt.
 TOKEN_ENCRYPTION_KEYS = env.list("TOKEN_ENCRYPTION_KEYS")
+
+# The tutor's providers and their OpenAI-compatible model servers; see docs/tutor-models.md.
+TUTOR_SPEECH_RECOGNIZER = "tutor.adapters.recognizer.HttpSpeechRecognizer"
+TUTOR_LANGUAGE_MODEL = "tutor.adapters.language_model.HttpLanguageModel"
+TUTOR_SPEECH_SYNTHESIZER = "tutor.adapters.synthesizer.HttpSpeechSynthesizer"
+TUTOR_SERVERS: dict[str, dict[str, Any]] = {
+    role: {
+        "BASE_URL": env.str(f"TUTOR_{role}_BASE_URL"),
+        "MODEL": env.str(f"TUTOR_{role}_MODEL"),
+        "API_KEY": env.str(f"TUTOR_{role}_API_KEY", default=""),
+        "TIMEOUT_SECONDS": env.float(f"TUTOR_{role}_TIMEOUT_SECONDS", default=15),
+    }
+    for role in ("RECOGNITION", "LANGUAGE_MODEL", "SYNTHESIS")
+}
+TUTOR_SYNTHESIS_VOICE = env.str("TUTOR_SYNTHESIS_VOICE", default="")
+TUTOR_LANGUAGE_MODEL_OPTIONS = env.json("TUTOR_LANGUAGE_MODEL_OPTIONS", default={})
 
 LOGGING: dict[str, Any] = {
     "version": 1,

@@ -16,6 +16,11 @@ PLACEHOLDER_VARIABLES = [
 ]
 DEFAULT_VARIABLES = {
     **dict.fromkeys(PLACEHOLDER_VARIABLES, "unused"),
+    **{
+        f"TUTOR_{role}_{name}": ""
+        for role in ("RECOGNITION", "LANGUAGE_MODEL", "SYNTHESIS")
+        for name in ("BASE_URL", "MODEL")
+    },
     "ALLOWED_HOSTS": "*",
     "APPLE_CLIENT_ID": "app.kailiao.dev",
     "DATABASE_URL": "postgres://localhost/kailiao",
