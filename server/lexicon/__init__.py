@@ -1,6 +1,7 @@
 """Word lookup, segmentation, pinyin and level evidence for Mandarin text."""
 
 from lexicon.annotation import annotate_text
+from lexicon.characters import find_homophone
 from lexicon.level import GrammarPattern, LevelEstimate, estimate_level
 from lexicon.normalization import contains_mandarin, extract_han_characters, normalize_text
 from lexicon.sandhi import apply_third_tone_sandhi, apply_tone_sandhi
@@ -21,9 +22,16 @@ __all__ = [
     "contains_mandarin",
     "estimate_level",
     "extract_han_characters",
+    "find_homophone",
     "find_words",
     "format_pinyin",
     "get_word",
+    "load_lexicon",
     "normalize_text",
     "read_tsv_rows",
 ]
+
+
+def load_lexicon() -> None:
+    """Load every dictionary now, so that the first request does not wait for them."""
+    estimate_level("老李，欢迎你来北京学习汉语。")

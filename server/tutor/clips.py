@@ -2,10 +2,13 @@
 
 import io
 import wave
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 
 import av
 import numpy as np
+from av.container import InputContainer
 from django.conf import settings
 from numpy.typing import NDArray
 
@@ -18,6 +21,14 @@ _DURATION_TOLERANCE_SECONDS = 0.5
 # FFmpeg also has playlist demuxers, which open the files and URLs that their input names.
 _CONTAINER_OPTIONS = {"format_whitelist": "mov,matroska,ogg,wav,mp3,aac"}
 _FILE_EXTENSIONS = {"mov": "m4a", "matroska": "webm"}
+AUDIO_CONTENT_TYPES = {
+    "aac": "audio/aac",
+    "m4a": "audio/mp4",
+    "mp3": "audio/mpeg",
+    "ogg": "audio/ogg",
+    "wav": "audio/wav",
+    "webm": "audio/webm",
+}
 
 
 class InvalidClipError(ValueError):
@@ -66,18 +77,37 @@ def decode_clip(content: bytes) -> Clip:
         raise ClipTooLargeError(
             f"clip must be at most {settings.MAX_CLIP_BYTES} bytes, got {len(content)}"
         )
+    with _open_audio(content) as container:
+        return Clip(
+            samples=_decode_samples(container), file_extension=_get_file_extension(container)
+        )
+
+
+def probe_file_extension(content: bytes) -> str:
+    """Return the extension of an audio file, after checking that its first frame decodes."""
+    with _open_audio(content) as container:
+        if next(container.decode(audio=0), None) is None:
+            raise UndecodableClipError("clip has no audio frames")
+        return _get_file_extension(container)
+
+
+@contextmanager
+def _open_audio(content: bytes) -> Iterator[InputContainer]:
     try:
         with av.open(io.BytesIO(content), "r", container_options=_CONTAINER_OPTIONS) as container:
-            format_name = container.format.name.split(",")[0]
-            samples = _decode_samples(container)
-    except av.FFmpegError as error:
-        raise UndecodableClipError(f"clip is not decodable audio: {error.strerror}") from error
-    return Clip(samples=samples, file_extension=_FILE_EXTENSIONS.get(format_name, format_name))
+            if not container.streams.audio:
+                raise UndecodableClipError("clip has no audio stream")
+            yield container
+    except (av.FFmpegError, UnicodeDecodeError) as error:
+        raise UndecodableClipError(f"clip is not decodable audio: {error}") from error
 
 
-def _decode_samples(container: av.container.InputContainer) -> NDArray[np.int16]:
-    if not container.streams.audio:
-        raise UndecodableClipError("clip has no audio stream")
+def _get_file_extension(container: InputContainer) -> str:
+    format_name = container.format.name.split(",")[0]
+    return _FILE_EXTENSIONS.get(format_name, format_name)
+
+
+def _decode_samples(container: InputContainer) -> NDArray[np.int16]:
     resampler = av.AudioResampler(format="s16", layout="mono", rate=SAMPLE_RATE)
     frames: list[av.AudioFrame] = []
     duration_seconds = 0.0

@@ -14,10 +14,12 @@ _MIN_CLIP_SECONDS = 0.25
 _SPEECH_BAND_HZ = (150, 3000)
 _PITCH_RANGE_HZ = (70, 500)
 _NOISE_FLOOR_PERCENTILE = 5
+# A microphone that is starting up delivers zeros, which are not the room's noise floor.
+_DIGITAL_SILENCE_DBFS = -110
 # Lowering any of the next four thresholds accepts more clips as speech.
-_MIN_LEVEL_DBFS = -65
+_MIN_LEVEL_DBFS = -70
 _MIN_DB_ABOVE_NOISE_FLOOR = 6
-_MIN_PERIODICITY = 0.55
+_MIN_PERIODICITY = 0.65
 _MIN_VOICED_FRAME_COUNT = 4
 
 
@@ -27,7 +29,10 @@ def detect_speech(samples: NDArray[np.int16], sample_rate: int) -> bool:
     autocorrelation = _calculate_autocorrelation(samples, sample_rate)
     power = autocorrelation[:, 0] + np.finfo(np.float32).tiny
     level_dbfs = 10 * np.log10(power)
-    noise_floor_dbfs = np.percentile(level_dbfs, _NOISE_FLOOR_PERCENTILE)
+    audible_levels = level_dbfs[level_dbfs > _DIGITAL_SILENCE_DBFS]
+    if not audible_levels.size:
+        return False
+    noise_floor_dbfs = np.percentile(audible_levels, _NOISE_FLOOR_PERCENTILE)
     is_loud = level_dbfs > max(_MIN_LEVEL_DBFS, noise_floor_dbfs + _MIN_DB_ABOVE_NOISE_FLOOR)
     max_lag, min_lag = (sample_rate // pitch for pitch in _PITCH_RANGE_HZ)
     is_periodic = autocorrelation[:, min_lag:max_lag].max(axis=1) > _MIN_PERIODICITY * power
