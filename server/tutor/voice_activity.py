@@ -19,7 +19,7 @@ _DIGITAL_SILENCE_DBFS = -110
 # Lowering any of the next four thresholds accepts more clips as speech.
 _MIN_LEVEL_DBFS = -70
 _MIN_DB_ABOVE_NOISE_FLOOR = 6
-_MIN_PERIODICITY = 0.65
+_MIN_PERIODICITY = 0.6
 _MIN_VOICED_FRAME_COUNT = 4
 
 

@@ -1,0 +1,77 @@
+"""Rules that choose a reading from a word's neighbors. docs/lexicon.md describes the format."""
+
+import re
+from collections.abc import Mapping
+from dataclasses import dataclass
+from functools import cache
+
+from lexicon.tsv import DATA_DIRECTORY, read_tsv_rows
+
+_RULE_FILES = ("character_readings.tsv", "phrase_readings.tsv")
+_PATTERN_CLASSES = {
+    "<start>": r"(?:^|\W)",
+    "<end>": r"(?:\W|$)",
+    "<pronoun>": "(?:[我你他她它咱]们?|您|大家|自己|别人|人家|谁)",
+    "<number>": r"[\d零一二两三四五六七八九十百千万几半]+",
+    "<determiner>": "[这那哪每各某]",
+    "<degree>": "(?:很|太|真|挺|最|更|越|好|够|非常|特别|比较|十分|有点儿?|[这那多]么|相当)",
+    "<particle>": "[了吗呢吧啊呀啦嘛]",
+}
+
+
+@dataclass(frozen=True, kw_only=True, slots=True)
+class ReadingContext:
+    text_before: str
+    text_after: str
+    previous_parts_of_speech: frozenset[str]
+    next_parts_of_speech: frozenset[str]
+
+
+@dataclass(frozen=True, kw_only=True, slots=True)
+class ReadingRule:
+    """`word_readings` has one item per word: a rule may split its text into several words."""
+
+    word_readings: tuple[tuple[str, ...], ...]
+    before: re.Pattern[str]
+    after: re.Pattern[str]
+    previous_parts_of_speech: frozenset[str]
+    next_parts_of_speech: frozenset[str]
+
+    def matches(self, context: ReadingContext) -> bool:
+        return bool(
+            _allows(self.previous_parts_of_speech, context.previous_parts_of_speech)
+            and _allows(self.next_parts_of_speech, context.next_parts_of_speech)
+            and self.after.match(context.text_after)
+            and self.before.search(context.text_before)
+        )
+
+
+def find_reading_rule(text: str, context: ReadingContext) -> ReadingRule | None:
+    return next((rule for rule in get_reading_rules().get(text, ()) if rule.matches(context)), None)
+
+
+@cache
+def get_reading_rules() -> Mapping[str, list[ReadingRule]]:
+    rules: dict[str, list[ReadingRule]] = {}
+    for file_name in _RULE_FILES:
+        for row in read_tsv_rows(DATA_DIRECTORY / file_name):
+            rules.setdefault(row["text"], []).append(_parse_rule(row))
+    return rules
+
+
+def expand_pattern_classes(pattern: str) -> str:
+    return re.sub("<[a-z]+>", lambda match: _PATTERN_CLASSES[match[0]], pattern)
+
+
+def _parse_rule(row: Mapping[str, str]) -> ReadingRule:
+    return ReadingRule(
+        word_readings=tuple(tuple(word.split()) for word in row["reading"].split("/")),
+        before=re.compile(rf"(?:{expand_pattern_classes(row['before'])})\Z"),
+        after=re.compile(expand_pattern_classes(row["after"])),
+        previous_parts_of_speech=frozenset(filter(None, row["previous"].split(","))),
+        next_parts_of_speech=frozenset(filter(None, row["next"].split(","))),
+    )
+
+
+def _allows(expected: frozenset[str], actual: frozenset[str]) -> bool:
+    return not expected or not expected.isdisjoint(actual)
