@@ -2,7 +2,8 @@
 
 from lexicon.annotation import annotate_text
 from lexicon.characters import find_homophone
-from lexicon.level import GrammarPattern, LevelEstimate, estimate_level
+from lexicon.grammar import GrammarPattern
+from lexicon.level import LevelEstimate, estimate_level
 from lexicon.normalization import contains_mandarin, extract_han_characters, normalize_text
 from lexicon.sandhi import apply_third_tone_sandhi, apply_tone_sandhi
 from lexicon.tokens import Token, format_pinyin

@@ -7,6 +7,7 @@ from pypinyin import Style, lazy_pinyin
 from pypinyin.constants import PHRASES_DICT
 
 from lexicon.characters import get_default_reading
+from lexicon.neutral_tones import apply_neutral_tones
 from lexicon.normalization import contains_mandarin, normalize_text
 from lexicon.pinyin import ERHUA_SYLLABLE, NEUTRAL_TONE, replace_tone
 from lexicon.reading_rules import ReadingContext, find_reading_rule
@@ -28,7 +29,7 @@ def annotate_text(text: str) -> list[Token]:
             if token.syllables == (ERHUA_SYLLABLE,) and tokens and tokens[-1].syllables:
                 token = _attach_erhua(tokens.pop(), token)
             tokens.append(token)
-    return apply_yi_bu_sandhi(tokens)
+    return apply_neutral_tones(apply_yi_bu_sandhi(tokens))
 
 
 def _get_contexts(text: str, segments: Sequence[Segment]) -> Iterator[ReadingContext]:
@@ -54,23 +55,25 @@ def _create_tokens(text: str, context: ReadingContext) -> Iterator[Token]:
     elif words := find_words(text):
         yield Token(text=text, syllables=words[0].syllables, word_id=words[0].word_id)
     else:
-        yield Token(text=text, syllables=_get_unlisted_reading(text))
+        yield _create_word_token(text, _get_unlisted_reading(text))
 
 
 def _create_word_token(text: str, syllables: tuple[str, ...]) -> Token:
-    """Link the listed word with this reading, or else the one that it is a weak form of."""
-    words = find_words(text)
-    matches = [word for word in words if word.syllables == syllables] or [
-        word for word in words if _is_weak_form(syllables, word.syllables)
-    ]
-    return Token(text=text, syllables=syllables, word_id=matches[0].word_id if matches else None)
+    """Link the listed word with this reading, which may be listed with erhua, as 聊天儿 is."""
+    candidates = (*find_words(text), *find_words(f"{text}儿"))
+    readings = (syllables, (*syllables, ERHUA_SYLLABLE))
+    word_id = next((word.word_id for word in candidates if word.syllables in readings), None)
+    word_id = word_id or _find_full_form(text, syllables)
+    return Token(text=text, syllables=syllables, word_id=word_id)
 
 
-def _is_weak_form(syllables: Sequence[str], full_syllables: Sequence[str]) -> bool:
-    return all(
-        syllable in (full_syllable, replace_tone(full_syllable, NEUTRAL_TONE))
-        for syllable, full_syllable in zip(syllables, full_syllables, strict=True)
-    )
+def _find_full_form(text: str, syllables: tuple[str, ...]) -> str | None:
+    """Return the id of the word that differs from `syllables` only in their neutral tones."""
+    for word in find_words(text):
+        pairs = zip(syllables, word.syllables, strict=True)
+        if all(spoken in (listed, replace_tone(listed, NEUTRAL_TONE)) for spoken, listed in pairs):
+            return word.word_id
+    return None
 
 
 def _get_unlisted_reading(text: str) -> tuple[str, ...]:

@@ -5,18 +5,10 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from functools import cache
 
+from lexicon.patterns import compile_pattern
 from lexicon.tsv import DATA_DIRECTORY, read_tsv_rows
 
 _RULE_FILES = ("character_readings.tsv", "phrase_readings.tsv")
-_PATTERN_CLASSES = {
-    "<start>": r"(?:^|\W)",
-    "<end>": r"(?:\W|$)",
-    "<pronoun>": "(?:[我你他她它咱]们?|您|大家|自己|别人|人家|谁)",
-    "<number>": r"[\d零一二两三四五六七八九十百千万几半]+",
-    "<determiner>": "[这那哪每各某]",
-    "<degree>": "(?:很|太|真|挺|最|更|越|好|够|非常|特别|比较|十分|有点儿?|[这那多]么|相当)",
-    "<particle>": "[了吗呢吧啊呀啦嘛]",
-}
 
 
 @dataclass(frozen=True, kw_only=True, slots=True)
@@ -59,15 +51,11 @@ def get_reading_rules() -> Mapping[str, list[ReadingRule]]:
     return rules
 
 
-def expand_pattern_classes(pattern: str) -> str:
-    return re.sub("<[a-z]+>", lambda match: _PATTERN_CLASSES[match[0]], pattern)
-
-
 def _parse_rule(row: Mapping[str, str]) -> ReadingRule:
     return ReadingRule(
         word_readings=tuple(tuple(word.split()) for word in row["reading"].split("/")),
-        before=re.compile(rf"(?:{expand_pattern_classes(row['before'])})\Z"),
-        after=re.compile(expand_pattern_classes(row["after"])),
+        before=compile_pattern(rf"(?:{row['before']})\Z"),
+        after=compile_pattern(row["after"]),
         previous_parts_of_speech=frozenset(filter(None, row["previous"].split(","))),
         next_parts_of_speech=frozenset(filter(None, row["next"].split(","))),
     )

@@ -17,6 +17,7 @@ from lexicon.normalization import HAN_CHARACTER_CLASS, contains_mandarin
 from lexicon.reading_rules import get_reading_rules
 from lexicon.words import ADVANCED_LEVEL, find_words, get_words_by_spelling
 
+IDIOM = "idiom"
 PROPER_NOUN = "proper-noun"
 
 _SCRIPT_RUN = re.compile(
@@ -32,7 +33,7 @@ _PARTS_OF_SPEECH_BY_TAG = {
     "r": "pronoun",
     "m": "numeral",
     "q": "classifier",
-    "i": "idiom",
+    "i": IDIOM,
 }
 # Low enough that a word which jieba lacks never outweighs two common words.
 _ADDED_WORD_FREQUENCY = 20
@@ -42,7 +43,7 @@ _MAX_BASIC_LEVEL = 3
 _LEADING_FUNCTION_WORD = re.compile("[我你您他她它这那哪每几两]|[一二三四五六七八九十半]{2}")
 _LEADING_MODIFIERS = frozenset("不没很太最更都也还就再又真挺只才别先多好想要会能在去来")
 _TRAILING_FUNCTION_WORDS = frozenset(
-    "了着过得的地吗呢吧啊们是在给到完好懂错来去上下出进起走开见掉住成里中点些儿"
+    "了着过得的吗呢吧啊们是在给到完好懂错来去上下出进起走开见掉住成里中点些儿"
 )
 
 
@@ -60,10 +61,22 @@ def segment_text(text: str) -> list[Segment]:
     for run in _SCRIPT_RUN.findall(text):
         if contains_mandarin(run):
             for word in rjieba.cut(run, False):
-                segments += map(_create_segment, _split_free_combination(word))
+                pieces = _split_free_combination(word)
+                segments += (Segment(piece, get_parts_of_speech(piece)) for piece in pieces)
         else:
             segments.append(Segment(run, frozenset({"numeral"} if run[0].isdigit() else ())))
     return segments
+
+
+@lru_cache(maxsize=4096)
+def get_parts_of_speech(text: str) -> frozenset[str]:
+    """Return a word's parts of speech from the word list, or else from jieba's dictionary."""
+    listed = frozenset(part for word in find_words(text) for part in word.parts_of_speech)
+    if listed:
+        return listed
+    tag = rjieba.tag(text, False)[0][1]
+    part = _PARTS_OF_SPEECH_BY_TAG.get(tag[:2]) or _PARTS_OF_SPEECH_BY_TAG.get(tag[:1])
+    return frozenset({part} if part else ())
 
 
 @cache
@@ -71,16 +84,6 @@ def _register_words() -> None:
     for text in (*get_words_by_spelling(), *get_reading_rules()):
         if not rjieba.has_word(text):
             rjieba.add_word(text, _ADDED_WORD_FREQUENCY, tag="x")
-
-
-@lru_cache(maxsize=4096)
-def _create_segment(text: str) -> Segment:
-    listed = frozenset(part for word in find_words(text) for part in word.parts_of_speech)
-    if listed:
-        return Segment(text, listed)
-    tag = rjieba.tag(text, False)[0][1]
-    part = _PARTS_OF_SPEECH_BY_TAG.get(tag[:2]) or _PARTS_OF_SPEECH_BY_TAG.get(tag[:1])
-    return Segment(text, frozenset({part} if part else ()))
 
 
 @lru_cache(maxsize=4096)
@@ -96,31 +99,29 @@ def _split_free_combination(text: str) -> tuple[str, ...]:
 
 
 def _is_free_combination(text: str, pieces: tuple[str, ...]) -> bool:
-    whole = _create_segment(text).parts_of_speech
-    first, second = (_create_segment(piece).parts_of_speech for piece in pieces[:2])
+    whole = get_parts_of_speech(text)
+    first, second = map(get_parts_of_speech, pieces[:2])
     if pieces[-1] == "儿" or any(_is_basic_compound(piece) for piece in pieces):
         return True
-    if "idiom" in whole and text in PHRASES_DICT:
+    if IDIOM in whole and text in PHRASES_DICT:
         return False
-    if not all(find_words(piece) for piece in pieces):
-        return False
-    if _LEADING_FUNCTION_WORD.match(text) or any(len(piece) > 1 for piece in pieces):
+    if _LEADING_FUNCTION_WORD.match(text):
         return True
     if "numeral" in first:
         return bool(second & {"classifier", "numeral"}) or PROPER_NOUN not in whole
+    if not all(find_words(piece) for piece in pieces):
+        return False
+    if any(len(piece) > 1 for piece in pieces):
+        return True
+    if PROPER_NOUN not in whole and max(map(_get_level, pieces)) <= _MAX_BASIC_LEVEL:
+        return True
     if pieces[0] in _LEADING_MODIFIERS and second & {"verb", "adjective", "adverb"}:
         return True
-    is_reduplication = pieces[0] == pieces[-1]
-    return is_reduplication or (pieces[-1] in _TRAILING_FUNCTION_WORDS and _is_free_ending(text))
+    return pieces[0] == pieces[-1] or pieces[-1] in _TRAILING_FUNCTION_WORDS
 
 
 def _is_basic_compound(text: str) -> bool:
     return len(text) > 1 and _get_level(text) <= _MAX_BASIC_LEVEL
-
-
-def _is_free_ending(text: str) -> bool:
-    """地 ends both adverbials and compound nouns, such as 慢慢地 and 菜地."""
-    return not text.endswith("地") or len(text) > 2
 
 
 def _split_into_known_words(text: str) -> tuple[str, ...]:
