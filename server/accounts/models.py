@@ -36,3 +36,31 @@ class User(AbstractBaseUser):
 
     def __str__(self) -> str:
         return str(self.id)
+
+
+class Session(models.Model):
+    """One signed-in device. Deleting the row revokes its access and refresh tokens."""
+
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="sessions")
+    generation = models.PositiveIntegerField(default=0)
+    refreshed_at = models.DateTimeField(default=timezone.now, db_index=True)
+
+    def __str__(self) -> str:
+        return str(self.id)
+
+
+class SignInAttempt(models.Model):
+    """One pass through Sign in with Apple, from the app's request to its redemption."""
+
+    state = models.CharField(max_length=64, unique=True)
+    nonce = models.CharField(max_length=64)
+    code_challenge = models.CharField(max_length=43)
+    redirect_uri = models.CharField(max_length=255)
+    is_state_used = models.BooleanField(default=False)
+    code_hash = models.CharField(max_length=43, blank=True, db_index=True)
+    user = models.ForeignKey(User, on_delete=models.CASCADE, null=True, blank=True)
+    expires_at = models.DateTimeField(db_index=True)
+
+    def __str__(self) -> str:
+        return f"sign-in attempt {self.pk}"

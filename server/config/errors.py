@@ -51,6 +51,8 @@ class ErrorSerializer(serializers.Serializer):
     fieldErrors = serializers.DictField(required=False, help_text="With `invalid_request`.")
     activeTalkId = serializers.UUIDField(required=False, help_text="With `talk_already_active`.")
     resetsAt = serializers.DateTimeField(required=False, help_text="With `allowance_exhausted`.")
+    secondsRemaining = serializers.IntegerField(required=False, help_text="With a failed turn.")
+    failedTurnCount = serializers.IntegerField(required=False, help_text="With a failed turn.")
 
 
 CODES_BY_STATUS = {

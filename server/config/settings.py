@@ -103,11 +103,18 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
-CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
+CELERY_BEAT_SCHEDULE = {
+    task: {"task": task, "schedule": interval, "options": {"expires": interval.total_seconds()}}
+    for task, interval in {
+        "accounts.tasks.delete_expired_credentials": timedelta(hours=1),
+        "talks.tasks.close_dropped_talks": timedelta(seconds=10),
+        "talks.tasks.purge_deleted_talks": timedelta(hours=1),
+    }.items()
+}
 
 # HTTP API.
 REST_FRAMEWORK: dict[str, Any] = {
-    "DEFAULT_AUTHENTICATION_CLASSES": ["rest_framework_simplejwt.authentication.JWTAuthentication"],
+    "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.SessionTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
@@ -115,7 +122,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_THROTTLE_CLASSES": ["config.throttling.ScopedThrottle"],
     "DEFAULT_THROTTLE_RATES": {
         "default": "240/min",
-        "sign_in": "30/min",
+        "sign_in": "60/min",
         "session": "120/min",
         "talk_start": "10/min",
         "turn": "30/min",
@@ -135,10 +142,25 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
+        "BillingPeriod": "billing.models.BillingPeriod",
+        "EndReason": "talks.models.EndReason",
         "ErrorCode": "config.errors.ErrorCode",
+        "Language": "accounts.models.Language",
+        "ReportReason": "talks.models.ReportReason",
+        "TalkStatus": "talks.models.TalkStatus",
+        "Tier": "billing.models.Tier",
+        "TurnKind": "talks.models.TurnKind",
+        "TurnOutcome": "talks.turns.TurnOutcome",
     },
+    "POSTPROCESSING_HOOKS": [
+        "talks.serializers.events.add_event_schemas",
+        "drf_spectacular.hooks.postprocess_schema_enums",
+    ],
 }
-SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(minutes=30)}
+SIMPLE_JWT = {
+    "ACCESS_TOKEN_LIFETIME": timedelta(minutes=30),
+    "REFRESH_TOKEN_LIFETIME": timedelta(days=180),
+}
 
 # Sign in with Apple.
 APPLE_CLIENT_ID = env.str("APPLE_CLIENT_ID")

@@ -1,10 +1,14 @@
-from django.urls import URLPattern, URLResolver, path
+from django.urls import URLPattern, URLResolver, include, path
 
 from config.health import HealthView, ReadinessView
 
 urlpatterns: list[URLPattern | URLResolver] = [
     path("health", HealthView.as_view()),
     path("ready", ReadinessView.as_view()),
+    path("", include("accounts.urls")),
+    path("", include("media_files.urls")),
+    path("", include("profiles.urls")),
+    path("", include("talks.urls")),
 ]
 
 handler400 = "config.errors.handle_bad_request"

@@ -35,6 +35,7 @@ from config.settings import *  # noqa: E402, F403
 
 INSTALLED_APPS = [*production.INSTALLED_APPS, "corsheaders", "dev"]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *production.MIDDLEWARE]
+ROOT_URLCONF = "dev.urls"
 
 SECURE_SSL_REDIRECT = False
 SECURE_HSTS_SECONDS = 0
@@ -66,5 +67,35 @@ MEDIA_ROOT = os.environ.get("MEDIA_ROOT", SERVER_DIRECTORY / "media")
 CELERY_BROKER_URL = "memory://"
 CELERY_TASK_ALWAYS_EAGER = True
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
+APPLE_PROVIDER = "dev.apple.provider.FakeAppleProvider"
+
+# Browser tests share one address.
+REST_FRAMEWORK = {
+    **production.REST_FRAMEWORK,
+    "DEFAULT_THROTTLE_RATES": {
+        **production.REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"],
+        "sign_in": "600/min",
+        "session": "600/min",
+    },
+}
+
+# Each model server whose address is set replaces its stand-in.
+WRAPPED_SPEECH_RECOGNIZER = (
+    production.TUTOR_SPEECH_RECOGNIZER
+    if production.TUTOR_SERVERS["RECOGNITION"]["BASE_URL"]
+    else "dev.tutor.recognizer.ScriptedSpeechRecognizer"
+)
+WRAPPED_LANGUAGE_MODEL = (
+    production.TUTOR_LANGUAGE_MODEL
+    if production.TUTOR_SERVERS["LANGUAGE_MODEL"]["BASE_URL"]
+    else "dev.tutor.language_model.ScriptedLanguageModel"
+)
+TUTOR_SPEECH_RECOGNIZER = "dev.overrides.OverridableSpeechRecognizer"
+TUTOR_LANGUAGE_MODEL = "dev.overrides.OverridableLanguageModel"
+TUTOR_SPEECH_SYNTHESIZER = (
+    production.TUTOR_SPEECH_SYNTHESIZER
+    if production.TUTOR_SERVERS["SYNTHESIS"]["BASE_URL"]
+    else "dev.tutor.synthesizer.EspeakSynthesizer"
+)
 
 LOGGING = {**production.LOGGING, "formatters": {"default": {"format": "%(levelname)s %(message)s"}}}

@@ -1,0 +1,21 @@
+from rest_framework import serializers
+
+from billing.models import BillingPeriod, Tier
+
+
+class EntitlementSerializer(serializers.Serializer):
+    tier = serializers.ChoiceField(Tier.choices)
+    period = serializers.ChoiceField(
+        BillingPeriod.choices, source="billing_period", allow_null=True
+    )
+    expiresAt = serializers.DateTimeField(source="expires_at", allow_null=True)
+    resetsAt = serializers.DateTimeField(source="resets_at", allow_null=True)
+    secondsAllowance = serializers.IntegerField(source="monthly_seconds")
+    secondsRemaining = serializers.IntegerField(
+        source="remaining_seconds", help_text="Excludes the trial. A talk is charged when it ends."
+    )
+
+
+class TalkLimitSerializer(serializers.Serializer):
+    maxSeconds = serializers.IntegerField(source="max_seconds")
+    isTrial = serializers.BooleanField(source="is_trial")

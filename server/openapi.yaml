@@ -1,0 +1,1484 @@
+openapi: 3.0.3
+info:
+  title: Kailiao API
+  version: 1.0.0
+paths:
+  /auth/apple:
+    post:
+      operationId: signIn
+      description: Exchanges the one-time code for a session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionTokens'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/apple/callback:
+    post:
+      operationId: receiveAppleCallback
+      description: Receives Apple's form post and redirects to the app.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/x-www-form-urlencoded:
+            schema:
+              $ref: '#/components/schemas/AppleCallbackRequest'
+        required: true
+      responses:
+        '303':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/apple/start:
+    post:
+      operationId: startSignIn
+      description: |-
+        Returns the URL to open in the browser.
+
+        The browser then returns to `redirectUri` with `state` and either `code` or `error`
+        (`sign_in_cancelled`, `sign_in_failed` or `apple_unavailable`).
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInStartRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Authorization'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      description: Replaces both tokens. Safe to repeat. Only `session_expired` (401)
+        ends the session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionTokens'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      description: Revokes this device's session.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /health:
+    get:
+      operationId: getHealth
+      description: Succeeds while the process runs.
+      tags:
+      - health
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me:
+    get:
+      operationId: getProfile
+      description: Returns the learner's account, level and entitlement.
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateProfile
+      description: Changes the learner's languages.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileUpdateRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /phrase-audio/{token}:
+    get:
+      operationId: getPhraseAudio
+      description: Serves the tutor saying a phrase. The first fetch synthesizes it.
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - phrase-audio
+      responses:
+        '200':
+          content:
+            audio/*:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            audio/*:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '416':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /ready:
+    get:
+      operationId: getReadiness
+      description: Succeeds while PostgreSQL and Redis answer.
+      tags:
+      - ready
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /recordings/{token}:
+    get:
+      operationId: getRecording
+      description: Serves a learner's recording or a tutor's reply. URLs come from
+        the talk routes.
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - recordings
+      responses:
+        '200':
+          content:
+            audio/*:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            audio/*:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '416':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /spoken-words:
+    get:
+      operationId: listSpokenWords
+      description: Lists every word that the learner has said in a talk, oldest first.
+      tags:
+      - spoken-words
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SpokenWords'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /talks:
+    get:
+      operationId: listTalks
+      description: Lists finished talks, newest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          format: date-time
+        description: The previous page's `nextCursor`.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      tags:
+      - talks
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TalkHistory'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: startTalk
+      description: |-
+        Starts a talk and returns it with the tutor's opening turn.
+
+        Errors: `subscription_required` and `allowance_exhausted` (402), `talk_already_active`
+        (409), `tutor_unavailable` (503). None of them spends the trial or any seconds.
+      tags:
+      - talks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TalkStartRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TalkDetail'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /talks/{id}:
+    get:
+      operationId: getTalk
+      description: Returns the talk with its turns and recap. Its audio URLs last
+        one hour.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - talks
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TalkDetail'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteTalk
+      description: Deletes the talk with its transcripts and recordings.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - talks
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /talks/{id}/end:
+    post:
+      operationId: endTalk
+      description: Ends the talk. If its time has run out, the last turn is a `goodbye`.
+        Safe to repeat.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - talks
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TalkDetail'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /talks/{id}/heartbeat:
+    post:
+      operationId: sendHeartbeat
+      description: Send every 5 s. After 20 s without one the talk fails; `status`
+        then says so.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - talks
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Talk'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /talks/{id}/socket-ticket:
+    post:
+      operationId: createSocketTicket
+      description: Returns a WebSocket URL, valid once within 30 s, whose messages
+        are `TalkEvent`s.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - talks
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SocketTicket'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /talks/{id}/turns:
+    post:
+      operationId: submitTurn
+      description: |-
+        Uploads an answer and returns the finished turn.
+
+        Errors: `body_too_large` (413), `clip_too_long` and `clip_undecodable` (422),
+        `talk_not_active` and `turn_in_progress` (409), and `tutor_unavailable` (503), which
+        refunds the turn; the same `turnId` and clip can then be sent again.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - talks
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/TurnUploadRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TurnResult'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /talks/{id}/turns/{turnId}/report:
+    post:
+      operationId: reportReply
+      description: Reports the tutor's reply in a turn.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: turnId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - talks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReplyReportRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+components:
+  schemas:
+    Answer:
+      type: object
+      properties:
+        turnId:
+          type: string
+          format: uuid
+        tokens:
+          type: array
+          items:
+            $ref: '#/components/schemas/Token'
+        isMandarin:
+          type: boolean
+        isAssessed:
+          type: boolean
+          description: If false, a missing correction does not mean correct.
+        translation:
+          type: string
+        recordingUrl:
+          type: string
+          format: uri
+          description: The learner's own voice.
+        audioUrl:
+          type: string
+          format: uri
+          nullable: true
+          readOnly: true
+          description: The tutor saying the correct form.
+        correction:
+          allOf:
+          - $ref: '#/components/schemas/Correction'
+          nullable: true
+          readOnly: true
+        level:
+          allOf:
+          - $ref: '#/components/schemas/AnswerLevel'
+          nullable: true
+          readOnly: true
+      required:
+      - audioUrl
+      - correction
+      - isAssessed
+      - isMandarin
+      - level
+      - recordingUrl
+      - tokens
+      - translation
+      - turnId
+    AnswerLevel:
+      type: object
+      description: The level after an answer, and the evidence in that answer, highest
+        level first.
+      properties:
+        value:
+          type: number
+        change:
+          type: number
+          format: double
+          nullable: true
+          description: Null for the first level.
+        words:
+          type: array
+          items:
+            $ref: '#/components/schemas/EvidenceWord'
+        grammarPatterns:
+          type: array
+          items:
+            $ref: '#/components/schemas/EvidencePattern'
+      required:
+      - change
+      - grammarPatterns
+      - value
+      - words
+    AppleCallbackRequest:
+      type: object
+      properties:
+        state:
+          type: string
+          minLength: 1
+        id_token:
+          type: string
+          minLength: 1
+          default: ''
+        code:
+          type: string
+          minLength: 1
+          default: ''
+        error:
+          type: string
+          minLength: 1
+          default: ''
+      required:
+      - state
+    Authorization:
+      type: object
+      properties:
+        authorizationUrl:
+          type: string
+          format: uri
+        state:
+          type: string
+      required:
+      - authorizationUrl
+      - state
+    BillingPeriod:
+      enum:
+      - monthly
+      - yearly
+      type: string
+    CharacterRange:
+      type: object
+      description: Code point offsets into the tokens' joined text; `end` is exclusive.
+      properties:
+        start:
+          type: integer
+        end:
+          type: integer
+      required:
+      - end
+      - start
+    Correction:
+      type: object
+      description: The corrected answer or, for one with no Mandarin, how to say it
+        in Chinese.
+      properties:
+        tokens:
+          type: array
+          items:
+            $ref: '#/components/schemas/Token'
+        explanation:
+          type: string
+        changedRanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/CharacterRange'
+          description: In the correction's `tokens`.
+        mistakeRanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/CharacterRange'
+          description: In the answer's `tokens`.
+      required:
+      - changedRanges
+      - explanation
+      - mistakeRanges
+      - tokens
+    EndReason:
+      enum:
+      - learner
+      - time_limit
+      - connection_lost
+      type: string
+    Entitlement:
+      type: object
+      properties:
+        tier:
+          $ref: '#/components/schemas/Tier'
+        period:
+          allOf:
+          - $ref: '#/components/schemas/BillingPeriod'
+          nullable: true
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        resetsAt:
+          type: string
+          format: date-time
+          nullable: true
+        secondsAllowance:
+          type: integer
+        secondsRemaining:
+          type: integer
+          description: Excludes the trial. A talk is charged when it ends.
+      required:
+      - expiresAt
+      - period
+      - resetsAt
+      - secondsAllowance
+      - secondsRemaining
+      - tier
+    Error:
+      type: object
+      properties:
+        code:
+          $ref: '#/components/schemas/ErrorCode'
+        message:
+          type: string
+          description: Technical English; the app translates `code`.
+        fieldErrors:
+          type: object
+          additionalProperties: {}
+          description: With `invalid_request`.
+        activeTalkId:
+          type: string
+          format: uuid
+          description: With `talk_already_active`.
+        resetsAt:
+          type: string
+          format: date-time
+          description: With `allowance_exhausted`.
+        secondsRemaining:
+          type: integer
+          description: With a failed turn.
+        failedTurnCount:
+          type: integer
+          description: With a failed turn.
+      required:
+      - code
+      - message
+    ErrorCode:
+      enum:
+      - invalid_request
+      - not_authenticated
+      - forbidden
+      - not_found
+      - body_too_large
+      - throttled
+      - server_error
+      - service_unavailable
+      - sign_in_failed
+      - sign_in_cancelled
+      - apple_unavailable
+      - session_expired
+      - subscription_required
+      - allowance_exhausted
+      - talk_already_active
+      - talk_not_active
+      - turn_in_progress
+      - tutor_unavailable
+      - clip_too_long
+      - clip_undecodable
+      type: string
+    EvidencePattern:
+      type: object
+      properties:
+        pattern:
+          type: string
+        level:
+          type: integer
+      required:
+      - level
+      - pattern
+    EvidenceWord:
+      type: object
+      properties:
+        wordId:
+          type: string
+        text:
+          type: string
+        pinyin:
+          type: string
+        level:
+          type: integer
+          description: 1 to 6, or 7 for the band 7-9.
+      required:
+      - level
+      - pinyin
+      - text
+      - wordId
+    Language:
+      enum:
+      - en
+      - es
+      - vi
+      - th
+      - id
+      type: string
+    PatchedProfileUpdateRequest:
+      type: object
+      properties:
+        interfaceLanguage:
+          $ref: '#/components/schemas/Language'
+        meaningLanguage:
+          $ref: '#/components/schemas/Language'
+    Profile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          nullable: true
+        interfaceLanguage:
+          $ref: '#/components/schemas/Language'
+        meaningLanguage:
+          $ref: '#/components/schemas/Language'
+        spokenLevel:
+          type: number
+          nullable: true
+        weeklyLevelChange:
+          type: number
+          format: double
+          nullable: true
+          description: Over the last seven days.
+        trialUsed:
+          type: boolean
+        entitlement:
+          $ref: '#/components/schemas/Entitlement'
+        nextTalk:
+          allOf:
+          - $ref: '#/components/schemas/TalkLimit'
+          nullable: true
+          description: Null if no seconds and no trial remain.
+        activeTalkId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - activeTalkId
+      - email
+      - entitlement
+      - id
+      - interfaceLanguage
+      - meaningLanguage
+      - nextTalk
+      - spokenLevel
+      - trialUsed
+      - weeklyLevelChange
+    Recap:
+      type: object
+      properties:
+        phrases:
+          type: array
+          items:
+            $ref: '#/components/schemas/Answer'
+          description: The answers that contain Mandarin.
+        wordIds:
+          type: array
+          items:
+            type: string
+          description: The phrases' correct forms.
+        spokenTargetWordIds:
+          type: array
+          items:
+            type: string
+        levels:
+          type: array
+          items:
+            type: number
+          description: The level before the first answer, then after each.
+      required:
+      - levels
+      - phrases
+      - spokenTargetWordIds
+      - wordIds
+    RefreshTokenRequest:
+      type: object
+      properties:
+        refreshToken:
+          type: string
+          minLength: 1
+      required:
+      - refreshToken
+    Reply:
+      type: object
+      description: The part of a reply that is ready as soon as its audio is.
+      properties:
+        tokens:
+          type: array
+          items:
+            $ref: '#/components/schemas/Token'
+        englishText:
+          type: string
+          description: Spoken after the Chinese; empty without English help.
+        audioUrl:
+          type: string
+          format: uri
+        translation:
+          type: string
+        suggestions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Suggestion'
+          readOnly: true
+        isReported:
+          type: boolean
+      required:
+      - audioUrl
+      - englishText
+      - isReported
+      - suggestions
+      - tokens
+      - translation
+    ReplyEvent:
+      type: object
+      description: The reply can be played; the HTTP response follows with the assessment.
+      properties:
+        type:
+          allOf:
+          - $ref: '#/components/schemas/ReplyEventType'
+          readOnly: true
+        turnId:
+          type: string
+          format: uuid
+        reply:
+          $ref: '#/components/schemas/SpokenReply'
+      required:
+      - reply
+      - turnId
+      - type
+    ReplyEventType:
+      enum:
+      - reply
+      type: string
+    ReplyReportRequest:
+      type: object
+      properties:
+        reason:
+          $ref: '#/components/schemas/ReportReason'
+      required:
+      - reason
+    ReportReason:
+      enum:
+      - wrong
+      - inappropriate
+      type: string
+    SessionTokens:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        accessToken:
+          type: string
+        expiresInSeconds:
+          type: integer
+          description: The access token's lifetime.
+        refreshToken:
+          type: string
+      required:
+      - accessToken
+      - expiresInSeconds
+      - refreshToken
+      - userId
+    SignInRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 128
+        codeVerifier:
+          type: string
+          minLength: 43
+          maxLength: 128
+      required:
+      - code
+      - codeVerifier
+    SignInStartRequest:
+      type: object
+      properties:
+        redirectUri:
+          type: string
+          minLength: 1
+          maxLength: 255
+        codeChallenge:
+          type: string
+          minLength: 1
+          description: The unpadded base64url SHA-256 of `codeVerifier` (PKCE S256).
+          pattern: ^[A-Za-z0-9_-]{43}$
+      required:
+      - codeChallenge
+      - redirectUri
+    SocketTicket:
+      type: object
+      properties:
+        url:
+          type: string
+          description: A ws:// or wss:// URL that can be opened once.
+      required:
+      - url
+    SpokenReply:
+      type: object
+      description: The part of a reply that is ready as soon as its audio is.
+      properties:
+        tokens:
+          type: array
+          items:
+            $ref: '#/components/schemas/Token'
+        englishText:
+          type: string
+          description: Spoken after the Chinese; empty without English help.
+        audioUrl:
+          type: string
+          format: uri
+      required:
+      - audioUrl
+      - englishText
+      - tokens
+    SpokenWords:
+      type: object
+      properties:
+        wordIds:
+          type: array
+          items:
+            type: string
+      required:
+      - wordIds
+    Suggestion:
+      type: object
+      properties:
+        tokens:
+          type: array
+          items:
+            $ref: '#/components/schemas/Token'
+        translation:
+          type: string
+        audioUrl:
+          type: string
+          format: uri
+      required:
+      - audioUrl
+      - tokens
+      - translation
+    Talk:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        scenarioId:
+          type: string
+        targetWordIds:
+          type: array
+          items:
+            type: string
+        englishHelp:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/TalkStatus'
+        endReason:
+          allOf:
+          - $ref: '#/components/schemas/EndReason'
+          nullable: true
+          readOnly: true
+        isTrial:
+          type: boolean
+        startedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+        maxSeconds:
+          type: integer
+        secondsUsed:
+          type: integer
+          readOnly: true
+        secondsRemaining:
+          type: integer
+          readOnly: true
+        failedTurnCount:
+          type: integer
+          description: Failed turns since the last answered one.
+        levelStart:
+          type: number
+          nullable: true
+        levelEnd:
+          type: number
+          nullable: true
+          description: The current level while the talk is active.
+      required:
+      - endReason
+      - endedAt
+      - englishHelp
+      - failedTurnCount
+      - id
+      - isTrial
+      - levelEnd
+      - levelStart
+      - maxSeconds
+      - scenarioId
+      - secondsRemaining
+      - secondsUsed
+      - startedAt
+      - status
+      - targetWordIds
+    TalkDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        scenarioId:
+          type: string
+        targetWordIds:
+          type: array
+          items:
+            type: string
+        englishHelp:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/TalkStatus'
+        endReason:
+          allOf:
+          - $ref: '#/components/schemas/EndReason'
+          nullable: true
+          readOnly: true
+        isTrial:
+          type: boolean
+        startedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+        maxSeconds:
+          type: integer
+        secondsUsed:
+          type: integer
+          readOnly: true
+        secondsRemaining:
+          type: integer
+          readOnly: true
+        failedTurnCount:
+          type: integer
+          description: Failed turns since the last answered one.
+        levelStart:
+          type: number
+          nullable: true
+        levelEnd:
+          type: number
+          nullable: true
+          description: The current level while the talk is active.
+        turns:
+          type: array
+          items:
+            $ref: '#/components/schemas/Turn'
+        recap:
+          allOf:
+          - $ref: '#/components/schemas/Recap'
+          readOnly: true
+      required:
+      - endReason
+      - endedAt
+      - englishHelp
+      - failedTurnCount
+      - id
+      - isTrial
+      - levelEnd
+      - levelStart
+      - maxSeconds
+      - recap
+      - scenarioId
+      - secondsRemaining
+      - secondsUsed
+      - startedAt
+      - status
+      - targetWordIds
+      - turns
+    TalkEvent:
+      oneOf:
+      - $ref: '#/components/schemas/TranscriptEvent'
+      - $ref: '#/components/schemas/ReplyEvent'
+      discriminator:
+        propertyName: type
+        mapping:
+          transcript: '#/components/schemas/TranscriptEvent'
+          reply: '#/components/schemas/ReplyEvent'
+    TalkHistory:
+      type: object
+      properties:
+        talks:
+          type: array
+          items:
+            $ref: '#/components/schemas/TalkHistoryItem'
+        nextCursor:
+          type: string
+          format: date-time
+          nullable: true
+        totalCount:
+          type: integer
+      required:
+      - nextCursor
+      - talks
+      - totalCount
+    TalkHistoryItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        scenarioId:
+          type: string
+        targetWordIds:
+          type: array
+          items:
+            type: string
+        englishHelp:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/TalkStatus'
+        endReason:
+          allOf:
+          - $ref: '#/components/schemas/EndReason'
+          nullable: true
+          readOnly: true
+        isTrial:
+          type: boolean
+        startedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+        maxSeconds:
+          type: integer
+        secondsUsed:
+          type: integer
+          readOnly: true
+        secondsRemaining:
+          type: integer
+          readOnly: true
+        failedTurnCount:
+          type: integer
+          description: Failed turns since the last answered one.
+        levelStart:
+          type: number
+          nullable: true
+        levelEnd:
+          type: number
+          nullable: true
+          description: The current level while the talk is active.
+        phraseCount:
+          type: integer
+      required:
+      - endReason
+      - endedAt
+      - englishHelp
+      - failedTurnCount
+      - id
+      - isTrial
+      - levelEnd
+      - levelStart
+      - maxSeconds
+      - phraseCount
+      - scenarioId
+      - secondsRemaining
+      - secondsUsed
+      - startedAt
+      - status
+      - targetWordIds
+    TalkLimit:
+      type: object
+      properties:
+        maxSeconds:
+          type: integer
+        isTrial:
+          type: boolean
+      required:
+      - isTrial
+      - maxSeconds
+    TalkStartRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: Generated by the app; repeating it returns the same talk.
+        scenarioId:
+          type: string
+          minLength: 1
+        targetWordIds:
+          type: array
+          items:
+            type: string
+            minLength: 1
+          maxItems: 5
+        englishHelp:
+          type: boolean
+        meaningLanguage:
+          allOf:
+          - $ref: '#/components/schemas/Language'
+          description: 'Default: the profile''s.'
+      required:
+      - clientId
+      - scenarioId
+    TalkStatus:
+      enum:
+      - active
+      - ended
+      - failed
+      type: string
+    Tier:
+      enum:
+      - free
+      - plus
+      - ultimate
+      type: string
+    Token:
+      type: object
+      description: A word, or other text with an empty `pinyin`.
+      properties:
+        text:
+          type: string
+        pinyin:
+          type: string
+        wordId:
+          type: string
+          nullable: true
+      required:
+      - pinyin
+      - text
+      - wordId
+    TranscriptEvent:
+      type: object
+      description: The answer was recognized; the tutor is preparing its reply.
+      properties:
+        type:
+          allOf:
+          - $ref: '#/components/schemas/TranscriptEventType'
+          readOnly: true
+        turnId:
+          type: string
+          format: uuid
+        tokens:
+          type: array
+          items:
+            $ref: '#/components/schemas/Token'
+      required:
+      - tokens
+      - turnId
+      - type
+    TranscriptEventType:
+      enum:
+      - transcript
+      type: string
+    Turn:
+      type: object
+      description: The learner's answer and the tutor's reply. An opening has no answer;
+        a goodbye may.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/TurnKind'
+        createdAt:
+          type: string
+          format: date-time
+        answer:
+          allOf:
+          - $ref: '#/components/schemas/Answer'
+          nullable: true
+          readOnly: true
+        reply:
+          $ref: '#/components/schemas/Reply'
+      required:
+      - answer
+      - createdAt
+      - id
+      - kind
+      - reply
+    TurnKind:
+      enum:
+      - opening
+      - answer
+      - goodbye
+      type: string
+    TurnOutcome:
+      enum:
+      - answered
+      - silent
+      - not_understood
+      type: string
+    TurnResult:
+      type: object
+      properties:
+        outcome:
+          $ref: '#/components/schemas/TurnOutcome'
+        turn:
+          allOf:
+          - $ref: '#/components/schemas/Turn'
+          nullable: true
+          description: Null unless `outcome` is `answered`.
+        talk:
+          $ref: '#/components/schemas/Talk'
+      required:
+      - outcome
+      - talk
+      - turn
+    TurnUploadRequest:
+      type: object
+      properties:
+        turnId:
+          type: string
+          format: uuid
+          description: Generated by the app; repeating it returns the same turn.
+        clip:
+          type: string
+          format: binary
+          description: At most 60 s and 2 MB.
+        englishHelp:
+          type: boolean
+          nullable: true
+          description: 'Default: unchanged.'
+      required:
+      - clip
+      - turnId
+  securitySchemes:
+    accessToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
