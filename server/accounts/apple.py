@@ -55,7 +55,7 @@ class AppleProvider:
         try:
             claims = jwt.decode(
                 identity_token,
-                self.key_client.get_signing_key_from_jwt(identity_token).key,
+                self.key_client.get_signing_key_from_jwt(identity_token),
                 algorithms=["RS256"],
                 audience=settings.APPLE_CLIENT_ID,
                 issuer=APPLE_ISSUER,
@@ -101,7 +101,8 @@ class AppleProvider:
             "iat": now,
             "exp": now + CLIENT_SECRET_LIFETIME,
         }
-        return jwt.encode(claims, self.private_key, "ES256", {"kid": settings.APPLE_KEY_ID})
+        key = jwt.Key.load(self.private_key, "ES256")
+        return jwt.encode(claims, key, "ES256", {"kid": settings.APPLE_KEY_ID})
 
 
 @cache

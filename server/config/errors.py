@@ -1,12 +1,15 @@
 """The API's one error shape: {"code", "message"} and optional details."""
 
+import logging
 from typing import Any
 
 from django.core.exceptions import SuspiciousOperation
-from django.db import models
+from django.db import OperationalError, models
 from django.http import HttpRequest, JsonResponse
 from rest_framework import exceptions, serializers
 from rest_framework.response import Response
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorCode(models.TextChoices):
@@ -69,6 +72,9 @@ def handle_exception(exception: Exception, context: dict[str, Any]) -> Response 
 
     if isinstance(exception, SuspiciousOperation):
         exception = exceptions.ParseError(str(exception))
+    if isinstance(exception, OperationalError):
+        logger.error("database failure", exc_info=exception)
+        exception = ApiError(ErrorCode.SERVICE_UNAVAILABLE, "PostgreSQL is unavailable", status=503)
     if isinstance(exception, ApiError):
         return Response(exception.body, status=exception.status)
 

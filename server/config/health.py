@@ -1,5 +1,5 @@
 from django.core.cache import cache
-from django.db import DatabaseError, connection
+from django.db import connection
 from drf_spectacular.utils import extend_schema
 from redis import RedisError
 from rest_framework.request import Request
@@ -24,13 +24,12 @@ class ReadinessView(PublicApiView):
     @extend_schema(operation_id="getReadiness", responses={204: None})
     def get(self, request: Request) -> Response:
         """Succeeds while PostgreSQL and Redis answer."""
+        with connection.cursor() as cursor:
+            cursor.execute("SELECT 1")
         try:
-            with connection.cursor() as cursor:
-                cursor.execute("SELECT 1")
             cache.get("readiness")
-        except (DatabaseError, RedisError) as error:
-            name = "Redis" if isinstance(error, RedisError) else "PostgreSQL"
+        except RedisError as error:
             raise ApiError(
-                ErrorCode.SERVICE_UNAVAILABLE, f"{name} is unreachable", status=503
+                ErrorCode.SERVICE_UNAVAILABLE, "Redis is unreachable", status=503
             ) from error
         return Response(status=204)

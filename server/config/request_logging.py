@@ -31,6 +31,14 @@ class JsonFormatter(logging.Formatter):
         return json.dumps(entry)
 
 
+class RequestPathFilter(logging.Filter):
+    """Keeps only Django's unhandled exceptions, without the path, which may hold a token."""
+
+    def filter(self, record: logging.LogRecord) -> bool:
+        record.msg, record.args = "unhandled exception", ()
+        return bool(record.exc_info)
+
+
 class RequestLoggingMiddleware:
     def __init__(self, get_response: Callable[[HttpRequest], HttpResponseBase]) -> None:
         self.get_response = get_response

@@ -26,11 +26,12 @@ INSTALLED_APPS = [
     "talks",
 ]
 MIDDLEWARE = [
-    "config.request_logging.RequestLoggingMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    # Last and synchronous: Django then runs the whole chain on the request's thread.
+    "config.request_logging.RequestLoggingMiddleware",
 ]
 ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
@@ -117,7 +118,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.SessionTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["config.parsers.JsonParser"],
     "DEFAULT_SCHEMA_CLASS": "config.schema.ApiSchema",
     "DEFAULT_THROTTLE_CLASSES": ["config.throttling.ScopedThrottle"],
     "DEFAULT_THROTTLE_RATES": {
@@ -192,10 +193,12 @@ LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
     "formatters": {"default": {"()": "config.request_logging.JsonFormatter"}},
+    "filters": {"remove_path": {"()": "config.request_logging.RequestPathFilter"}},
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
     "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="INFO")},
     "loggers": {
         "django": {"handlers": [], "level": "ERROR"},
+        "django.request": {"filters": ["remove_path"]},
         "httpx": {"level": "WARNING"},
         # These log whole URLs, which hold audio signatures and socket tickets.
         "uvicorn.access": {"handlers": [], "level": "WARNING"},

@@ -1,3 +1,5 @@
+from typing import Any, cast
+
 from channels.generic.websocket import AsyncWebsocketConsumer
 from channels.routing import URLRouter
 from django.urls import path, re_path
@@ -10,9 +12,9 @@ class UnknownPathConsumer(AsyncWebsocketConsumer):
         await self.close()
 
 
-websocket_application = URLRouter(
-    [
-        path("talks/<uuid:talk_id>/socket", TalkConsumer.as_asgi()),
-        re_path("", UnknownPathConsumer.as_asgi()),
-    ]
-)
+# django-stubs types path() for HTTP views only, although Channels routes consumers with it.
+routes: list[Any] = [
+    path("talks/<uuid:talk_id>/socket", cast(Any, TalkConsumer.as_asgi())),
+    re_path("", cast(Any, UnknownPathConsumer.as_asgi())),
+]
+websocket_application = URLRouter(routes)

@@ -1,9 +1,9 @@
 """Takes one answer: acquire the talk's lease, run the pipeline, store the turn or refund it."""
 
-import time
 from dataclasses import dataclass
 from datetime import timedelta
 from decimal import Decimal
+from time import sleep
 from uuid import UUID
 
 from django.db import models
@@ -97,7 +97,7 @@ def wait_for_turn(*, user_id: UUID, talk_id: UUID) -> Talk:
     awaited_lease = get_lease(talk)
     while awaited_lease is not None and get_lease(talk) == awaited_lease:
         release_connection()
-        time.sleep(LEASE_POLL_INTERVAL_SECONDS)
+        sleep(LEASE_POLL_INTERVAL_SECONDS)
         talk = refresh_talk(user_id=user_id, talk_id=talk_id)
     return talk
 

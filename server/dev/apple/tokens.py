@@ -45,7 +45,8 @@ def issue_identity_token(**claims: Any) -> str:
         "iat": now,
         "exp": now + IDENTITY_TOKEN_LIFETIME,
     }
-    return jwt.encode({**standard_claims, **claims}, get_identity_key(), "RS256", {"kid": KEY_ID})
+    key = jwt.Key.load(get_identity_key(), "RS256")
+    return jwt.encode({**standard_claims, **claims}, key, "RS256", {"kid": KEY_ID})
 
 
 def issue_authorization_code() -> str:
@@ -72,7 +73,7 @@ def is_valid_client_secret(client_secret: str) -> bool:
     try:
         jwt.decode(
             client_secret,
-            get_client_key().public_key(),
+            jwt.Key.load(get_client_key().public_key(), "ES256"),
             algorithms=["ES256"],
             audience=APPLE_ISSUER,
             issuer=settings.APPLE_TEAM_ID,
