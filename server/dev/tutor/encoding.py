@@ -2,6 +2,7 @@
 
 import io
 from dataclasses import dataclass
+from fractions import Fraction
 from typing import cast
 
 import av
@@ -25,6 +26,7 @@ def encode_samples(
     """Resample `samples` from `sample_rate` and encode them in `audio_format`."""
     frame = av.AudioFrame.from_ndarray(samples[np.newaxis], format="s16", layout="mono")
     frame.sample_rate = sample_rate
+    frame.pts, frame.time_base = 0, Fraction(1, sample_rate)
     buffer = io.BytesIO()
     with av.open(buffer, "w", format=audio_format.container) as container:
         stream = cast(

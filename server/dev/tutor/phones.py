@@ -1,7 +1,7 @@
 """Approximates Mandarin syllables with the ARPAbet phones of an English acoustic model.
 
-The alternatives are those that forced alignment chose most often for learners' recordings, beside
-the nearest English sound. Tones have no counterpart and are dropped.
+The alternatives are those that forced alignment chose most often for learners' recordings and for
+the dev voice. Tones have no counterpart and are dropped.
 """
 
 from itertools import product
@@ -26,9 +26,9 @@ _INITIAL_PHONES = {
     "j": ("JH", "T S", "D Z"),
     "q": ("CH", "T S"),
     "x": ("SH", "S"),
-    "zh": ("JH", "CH"),
+    "zh": ("JH", "CH", "D Z"),
     "ch": ("CH", "T"),
-    "sh": ("SH",),
+    "sh": ("SH", "S"),
     "r": ("ZH", "R"),
     "z": ("D Z", "T S"),
     "c": ("T S", "T"),
@@ -41,36 +41,36 @@ _FINAL_PHONES = {
     "o": ("W AO", "W OW"),
     "e": ("AH", "UH", "OW"),
     "ai": ("AY", "EY"),
-    "ei": ("EY",),
+    "ei": ("EY", "UW IY"),
     "ao": ("AW", "AA L"),
     "ou": ("OW", "OW L"),
     "an": ("AE N", "AA N"),
     "en": ("AH N", "EH N"),
-    "ang": ("AA NG", "AH NG"),
+    "ang": ("AA NG", "AH NG", "AA N"),
     "eng": ("AH NG", "OW N"),
-    "ong": ("OW NG", "UW N"),
-    "er": ("AA R", "ER"),
+    "ong": ("OW NG", "UW N", "AO NG"),
+    "er": ("AA R", "ER", "AA", "OW"),
     "i": ("IY", "Y IY"),
-    "ia": ("Y AA", "Y AE"),
-    "ie": ("Y EH", "Y EY"),
-    "iao": ("Y AW", "Y OW", "AW"),
+    "ia": ("Y AA", "Y AE", "IY AA"),
+    "ie": ("Y EH", "Y EY", "IY AH"),
+    "iao": ("Y AW", "Y OW", "AW", "Y AO"),
     "iou": ("Y OW", "IY OW"),
-    "ian": ("Y EH N", "Y AE N"),
+    "ian": ("Y EH N", "Y AE N", "IY AH N"),
     "in": ("IY N",),
-    "iang": ("Y AA NG", "Y AH NG"),
-    "ing": ("IY NG", "IY N"),
+    "iang": ("Y AA NG", "Y AH NG", "IY AA N"),
+    "ing": ("IY NG", "IY N", "Y UW N"),
     "iong": ("Y OW NG",),
     "u": ("UW", "W UW", "UW L"),
     "ua": ("W AA",),
     "uo": ("W AO", "W OW", "W AH"),
     "uai": ("W AY",),
-    "uei": ("W EY",),
+    "uei": ("W EY", "W IY"),
     "uan": ("W AE N", "W AA N"),
     "uen": ("W EH N", "W AH N"),
-    "uang": ("W AA NG", "W AO NG"),
+    "uang": ("W AA NG", "W AO NG", "W AA N"),
     "ueng": ("W AH NG",),
     "v": ("Y UW", "IY"),
-    "ve": ("Y EH", "UW EH", "Y EY"),
+    "ve": ("Y EH", "Y UW EH", "Y EY"),
     "van": ("Y EH N", "Y UW AE N"),
     "vn": ("Y UW N", "IY N"),
 }
@@ -79,7 +79,7 @@ _APICAL_VOWEL_PHONES = {
     **dict.fromkeys(("z", "c", "s"), ("IH", "UH", "UW")),
     **dict.fromkeys(("zh", "ch", "sh", "r"), ("IH", "UW", "ER")),
 }
-_ERHUA_PHONES = ("R", "ER", "AA R")
+_ERHUA_PHONES = ("R", "ER", "AA R", "OW")
 
 PHONES = sorted(
     {

@@ -5,8 +5,12 @@ from dev.tutor.sentence_matching import match_sentence
 from tutor.clips import Clip
 from tutor.interfaces import TalkContext
 
+# Correcting a correct answer is worse than missing a mistake, so a close call goes to the answer.
+MISTAKE_PRIOR = 1e-4
+
 
 class ScriptedSpeechRecognizer:
     def transcribe_clip(self, clip: Clip, context: TalkContext) -> str | None:
         transitions = find_current_state(context).transitions
-        return match_sentence(clip, [transition.text for transition in transitions])
+        priors = {item.text: MISTAKE_PRIOR if item.explanation else 1.0 for item in transitions}
+        return match_sentence(clip, priors)

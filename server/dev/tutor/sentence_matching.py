@@ -4,7 +4,7 @@ The grammar has one branch per sentence and a loop over all phones. The loop fit
 pays for each phone, so a sentence wins only if it explains the audio nearly as well.
 """
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Mapping
 from itertools import pairwise
 
 import numpy as np
@@ -16,7 +16,7 @@ from lexicon import annotate_text
 from tutor.clips import SAMPLE_RATE, Clip
 
 # A smaller value accepts more: fewer expected answers are missed, more others are accepted.
-PHONE_LOOP_PROBABILITY = 1e-10
+PHONE_LOOP_PROBABILITY = 1e-9
 # Decoding holds the GIL, and no expected answer takes this long to say.
 MAX_MATCH_SECONDS = 30
 
@@ -41,16 +41,18 @@ Syllables = tuple[str, ...]
 GrammarTransition = tuple[int, int, float] | tuple[int, int, float, str]
 
 
-def match_sentence(clip: Clip, sentences: Sequence[str]) -> str | None:
-    """Return the item of `sentences` that `clip` contains, or None if it contains none.
+def match_sentence(clip: Clip, priors: Mapping[str, float]) -> str | None:
+    """Return the sentence that `clip` contains, or None if it contains none.
 
-    False acceptance grows with the number of sentences: pass at most 10. Each call has its own
-    decoder, so calls share no state.
+    `priors` maps each candidate sentence to a weight of at most 1. False acceptance grows with
+    their number: pass at most 10. Each call has its own decoder, so calls share no state.
     """
     if clip.duration_seconds > MAX_MATCH_SECONDS or not clip.samples.any():
         return None
-    sentences_by_syllables = {_get_syllables(sentence): sentence for sentence in sentences}
-    decoder = _create_decoder(list(sentences_by_syllables))
+    sentences_by_syllables = {_get_syllables(sentence): sentence for sentence in priors}
+    decoder = _create_decoder(
+        {syllables: priors[sentence] for syllables, sentence in sentences_by_syllables.items()}
+    )
     decoder.start_utt()
     decoder.process_raw(_prepare_samples(clip.samples).tobytes(), full_utt=True)
     decoder.end_utt()
@@ -62,7 +64,7 @@ def _get_syllables(sentence: str) -> Syllables:
     return tuple(syllable for token in annotate_text(sentence) for syllable in token.syllables)
 
 
-def _create_decoder(branches: Sequence[Syllables]) -> Decoder:
+def _create_decoder(branches: Mapping[Syllables, float]) -> Decoder:
     decoder = Decoder(**_DECODER_OPTIONS)
     for phone in PHONES:
         decoder.add_word(phone, phone, update=False)
@@ -79,18 +81,18 @@ def _create_decoder(branches: Sequence[Syllables]) -> Decoder:
     return decoder
 
 
-def _build_transitions(branches: Iterable[Syllables]) -> list[GrammarTransition]:
+def _build_transitions(branches: Mapping[Syllables, float]) -> list[GrammarTransition]:
     transitions: list[GrammarTransition] = [
         (_START_STATE, _LOOP_STATE, 1.0),
         *((_LOOP_STATE, _LOOP_STATE, PHONE_LOOP_PROBABILITY, phone) for phone in PHONES),
         (_LOOP_STATE, _FINAL_STATE, 1.0),
     ]
     next_state = _LOOP_STATE + 1
-    for branch in branches:
+    for branch, prior in branches.items():
         inner_states = range(next_state, next_state + len(branch) - 1)
         state_pairs = pairwise([_START_STATE, *inner_states, _FINAL_STATE])
         for (source, target), syllable in zip(state_pairs, branch, strict=True):
-            transitions.append((source, target, 1.0, syllable))
+            transitions.append((source, target, prior if source == _START_STATE else 1.0, syllable))
         next_state += len(inner_states)
     return transitions
 

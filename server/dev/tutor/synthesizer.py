@@ -54,11 +54,15 @@ def format_spoken_pinyin(request: SpeechRequest) -> str:
     parts: list[str] = []
     for is_mandarin, phrase in groupby(tokens, key=lambda token: bool(token.syllables)):
         if is_mandarin:
-            syllables = apply_tone_sandhi(list(phrase))
-            parts += ["er5" if item == ERHUA_SYLLABLE else item for item in syllables]
+            parts += map(_respell_syllable, apply_tone_sandhi(list(phrase)))
         else:
             parts.append(format_pinyin(list(phrase)))
     return " ".join(parts)
+
+
+def _respell_syllable(syllable: str) -> str:
+    """Respell the syllables that the voice would read as English: erhua and those in -iong."""
+    return "er5" if syllable == ERHUA_SYLLABLE else syllable.replace("iong", "i5yong")
 
 
 def _replace_readings(tokens: Sequence[Token], syllables: Sequence[str]) -> list[Token]:

@@ -38,8 +38,9 @@ class Command(BaseCommand):
         for audio_path, text in recordings:
             clip = _read_clip(audio_path)
             others = generator.sample([item for item in sentences if item != text], CANDIDATE_COUNT)
-            correct_count += match_sentence(clip, sorted([text, *others[1:]])) == text
-            false_accept_count += match_sentence(clip, others) is not None
+            candidates = sorted([text, *others[1:]])
+            correct_count += match_sentence(clip, dict.fromkeys(candidates, 1.0)) == text
+            false_accept_count += match_sentence(clip, dict.fromkeys(others, 1.0)) is not None
         rates = {
             "correct_rate": round(correct_count / len(recordings), 4),
             "false_accept_rate": round(false_accept_count / len(recordings), 4),
