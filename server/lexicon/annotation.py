@@ -10,7 +10,7 @@ from lexicon.characters import get_default_reading
 from lexicon.neutral_tones import apply_neutral_tones
 from lexicon.normalization import contains_mandarin, normalize_text
 from lexicon.pinyin import ERHUA_SYLLABLE, NEUTRAL_TONE, replace_tone
-from lexicon.reading_rules import ReadingContext, find_reading_rule
+from lexicon.reading_rules import ReadingContext, find_compound_reading, find_reading_rule
 from lexicon.sandhi import apply_yi_bu_sandhi
 from lexicon.segmentation import Segment, segment_text
 from lexicon.tokens import Token
@@ -81,7 +81,9 @@ def _get_unlisted_reading(text: str) -> tuple[str, ...]:
         syllables = lazy_pinyin(text, Style.TONE3, neutral_tone_with_five=True)
     else:
         syllables = [reading for reading in map(get_default_reading, text) if reading]
-    return tuple(syllables) if len(syllables) == len(text) else ()
+    if len(syllables) != len(text):
+        return ()
+    return tuple(find_compound_reading(text, index) or item for index, item in enumerate(syllables))
 
 
 def _attach_erhua(word: Token, suffix: Token) -> Token:

@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from functools import cache
 from typing import NamedTuple
 
-from lexicon.segmentation import IDIOM, PROPER_NOUN, get_parts_of_speech
+from lexicon.segmentation import PROPER_NOUN, get_parts_of_speech
 from lexicon.tokens import Token
 from lexicon.words import ADVANCED_LEVEL, get_word, get_words_by_id
 
@@ -12,10 +12,11 @@ MIN_DIFFICULTY = 1.0
 
 # Fitted to graded sentences; docs/lexicon.md gives the method.
 _REGRADED_WORD_OFFSET = 0.5
-_HSK3_ONLY_LEVEL_WEIGHT = 0.15
+_HSK3_ONLY_LEVEL_WEIGHT = 0.35
 _UNLISTED_CHARACTER_WEIGHT = 0.65
 _UNLISTED_WORD_OFFSET = 0.6
 _UNLISTED_IDIOM_OFFSET = 2.1
+_IDIOM_LENGTH = 4
 
 
 class _CharacterLevels(NamedTuple):
@@ -37,11 +38,10 @@ def calculate_word_difficulty(token: Token) -> float:
 
 
 def _calculate_unlisted_difficulty(text: str) -> float:
-    parts_of_speech = get_parts_of_speech(text)
-    if PROPER_NOUN in parts_of_speech:
+    if PROPER_NOUN in get_parts_of_speech(text):
         return MIN_DIFFICULTY
     levels = _get_highest_character_levels(text)
-    offset = _UNLISTED_IDIOM_OFFSET if IDIOM in parts_of_speech else _UNLISTED_WORD_OFFSET
+    offset = _UNLISTED_IDIOM_OFFSET if len(text) >= _IDIOM_LENGTH else _UNLISTED_WORD_OFFSET
     return _UNLISTED_CHARACTER_WEIGHT * (levels.hsk2 + levels.hsk3) / 2 + offset
 
 

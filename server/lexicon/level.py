@@ -21,7 +21,7 @@ _SECOND_HARDEST_WEIGHT = 0.08
 _LOG_LENGTH_WEIGHT = 0.35
 _TYPICAL_CHARACTER_COUNT = 8
 # One hard word does not show a high level: each character raises the ceiling by this much.
-_CEILING_PER_CHARACTER = 0.5
+_CEILING_PER_CHARACTER = 0.7
 
 
 @dataclass(frozen=True, kw_only=True)

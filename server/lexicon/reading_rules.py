@@ -9,14 +9,16 @@ from lexicon.patterns import compile_pattern
 from lexicon.tsv import DATA_DIRECTORY, read_tsv_rows
 
 _RULE_FILES = ("character_readings.tsv", "phrase_readings.tsv")
+# A word character that no rule names.
+_ANY_NEIGHBOR = "_"
 
 
 @dataclass(frozen=True, kw_only=True, slots=True)
 class ReadingContext:
     text_before: str
     text_after: str
-    previous_parts_of_speech: frozenset[str]
-    next_parts_of_speech: frozenset[str]
+    previous_parts_of_speech: frozenset[str] = frozenset()
+    next_parts_of_speech: frozenset[str] = frozenset()
 
 
 @dataclass(frozen=True, kw_only=True, slots=True)
@@ -40,6 +42,17 @@ class ReadingRule:
 
 def find_reading_rule(text: str, context: ReadingContext) -> ReadingRule | None:
     return next((rule for rule in get_reading_rules().get(text, ()) if rule.matches(context)), None)
+
+
+def find_compound_reading(word: str, index: int) -> str | None:
+    """Return the reading of `word[index]` if a rule names its neighbor inside the word."""
+    context = ReadingContext(text_before=word[:index], text_after=word[index + 1 :])
+    rule = find_reading_rule(word[index], context)
+    is_specific = rule is not None and (
+        not rule.before.search(_ANY_NEIGHBOR * index)
+        or not rule.after.match(_ANY_NEIGHBOR * (len(word) - index - 1))
+    )
+    return rule.word_readings[0][0] if rule and is_specific else None
 
 
 @cache

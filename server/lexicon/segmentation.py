@@ -91,11 +91,17 @@ def _split_free_combination(text: str) -> tuple[str, ...]:
     if len(text) == 1 or _is_known(text):
         return (text,)
     pieces = _split_into_known_words(text)
-    # Without a dictionary reading for the whole, the reading rules must see each character.
-    needs_rules = text not in PHRASES_DICT and any(
-        len(piece) == 1 and has_several_readings(piece) and piece not in "一不" for piece in pieces
+    is_split = _is_free_combination(text, pieces) or _needs_reading_rules(text, pieces)
+    return pieces if is_split else (text,)
+
+
+def _needs_reading_rules(text: str, pieces: tuple[str, ...]) -> bool:
+    """Whether no dictionary reads the whole, so that its pieces must be read in their context."""
+    return (
+        text not in PHRASES_DICT
+        and all(map(_is_known, pieces))
+        and any(has_several_readings(piece) for piece in pieces if len(piece) == 1)
     )
-    return pieces if needs_rules or _is_free_combination(text, pieces) else (text,)
 
 
 def _is_free_combination(text: str, pieces: tuple[str, ...]) -> bool:
@@ -109,7 +115,7 @@ def _is_free_combination(text: str, pieces: tuple[str, ...]) -> bool:
         return True
     if "numeral" in first:
         return bool(second & {"classifier", "numeral"}) or PROPER_NOUN not in whole
-    if not all(find_words(piece) for piece in pieces):
+    if not all(map(_is_known, pieces)):
         return False
     if any(len(piece) > 1 for piece in pieces):
         return True
