@@ -1,0 +1,6 @@
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
+export const CONTENT_DIRECTORY = path.join(ROOT_DIRECTORY, 'content');
+export const GENERATED_DIRECTORY = path.join(ROOT_DIRECTORY, 'generated');
