@@ -1,0 +1,3 @@
+export * from './client';
+export * from './error-messages';
+export * from './errors';

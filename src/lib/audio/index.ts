@@ -1,0 +1,3 @@
+export * from './content-audio';
+export * from './playback';
+export * from './use-audio';

@@ -1,0 +1,39 @@
+/**
+ * The device schema, one entry per version. Append an entry for each change; never edit a released
+ * one. Every table has an `owner_id`: an account's id, or `guest`. Times are epoch milliseconds.
+ */
+export const MIGRATIONS: string[] = [
+  `CREATE TABLE cards (
+    owner_id TEXT NOT NULL,
+    word_id TEXT NOT NULL,
+    state TEXT NOT NULL,
+    ease_factor REAL NOT NULL,
+    interval_days REAL NOT NULL,
+    reps INTEGER NOT NULL,
+    lapses INTEGER NOT NULL,
+    due_at INTEGER NOT NULL,
+    updated_at INTEGER NOT NULL,
+    added_at INTEGER NOT NULL,
+    first_reviewed_at INTEGER,
+    is_removed INTEGER NOT NULL,
+    is_dirty INTEGER NOT NULL,
+    PRIMARY KEY (owner_id, word_id)
+  ) WITHOUT ROWID;
+  CREATE TABLE review_logs (
+    id TEXT PRIMARY KEY,
+    owner_id TEXT NOT NULL,
+    word_id TEXT NOT NULL,
+    grade INTEGER NOT NULL,
+    mode TEXT NOT NULL,
+    reviewed_at INTEGER NOT NULL,
+    is_dirty INTEGER NOT NULL
+  );
+  CREATE INDEX review_logs_by_time ON review_logs (owner_id, reviewed_at);
+  CREATE INDEX dirty_review_logs ON review_logs (owner_id) WHERE is_dirty;
+  CREATE TABLE owner_values (
+    owner_id TEXT NOT NULL,
+    name TEXT NOT NULL,
+    value_json TEXT NOT NULL,
+    PRIMARY KEY (owner_id, name)
+  ) WITHOUT ROWID`,
+];

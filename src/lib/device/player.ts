@@ -1,0 +1,49 @@
+import { createAudioPlayer } from 'expo-audio';
+
+import type { Player } from '@/lib/services';
+
+import { setAudioMode } from './audio-mode';
+
+const LOAD_TIMEOUT_MS = 20_000;
+
+function playUntilAborted(uri: string, rate: number, signal: AbortSignal): Promise<void> {
+  // Deactivating the session on release would cut off the recording that interrupted this audio.
+  const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
+  let loadTimer: ReturnType<typeof setTimeout>;
+
+  return new Promise<void>((resolve, reject) => {
+    loadTimer = setTimeout(
+      () => reject(new Error(`audio did not load within ${LOAD_TIMEOUT_MS} ms`)),
+      LOAD_TIMEOUT_MS,
+    );
+    signal.addEventListener('abort', () => resolve());
+    player.addListener('playbackStatusUpdate', (status) => {
+      if (status.error) reject(new Error('audio playback failed'));
+      if (status.isLoaded) clearTimeout(loadTimer);
+      if (status.didJustFinish) resolve();
+    });
+    player.setPlaybackRate(rate, 'high');
+    player.play();
+  }).finally(() => {
+    clearTimeout(loadTimer);
+    player.pause();
+    player.remove();
+  });
+}
+
+export function createPlayer(): Player {
+  let currentPlayback: AbortController | null = null;
+
+  return {
+    async play(uri, rate) {
+      currentPlayback?.abort();
+      const playback = new AbortController();
+      currentPlayback = playback;
+      await setAudioMode({ allowsRecording: false });
+      if (!playback.signal.aborted) await playUntilAborted(uri, rate, playback.signal);
+    },
+    stop() {
+      currentPlayback?.abort();
+    },
+  };
+}

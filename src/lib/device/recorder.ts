@@ -1,0 +1,64 @@
+import {
+  getRecordingPermissionsAsync,
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+  useAudioRecorder,
+  type RecordingOptions,
+} from 'expo-audio';
+import { useMemo } from 'react';
+
+import type { MicrophonePermission, RecordedClip, Recorder } from '@/lib/services';
+
+import { setAudioMode } from './audio-mode';
+
+/** Mono AAC in M4A. Sixty seconds are about 360 kB, far below the server's 2 MB limit. */
+const RECORDING_OPTIONS: RecordingOptions = {
+  ...RecordingPresets.HIGH_QUALITY,
+  sampleRate: 16_000,
+  numberOfChannels: 1,
+  bitRate: 48_000,
+  isMeteringEnabled: true,
+};
+
+const SILENCE_DECIBELS = -55;
+
+export const microphonePermission: MicrophonePermission = {
+  isGranted: async () => (await getRecordingPermissionsAsync()).granted,
+  request: async () => (await requestRecordingPermissionsAsync()).granted,
+};
+
+/** Records with expo-audio. `openClip` turns the finished recording's URI into an upload. */
+export function useExpoRecorder(openClip: (uri: string) => Promise<RecordedClip>): Recorder {
+  const recorder = useAudioRecorder(RECORDING_OPTIONS);
+
+  return useMemo(
+    () => ({
+      async start() {
+        await setAudioMode({ allowsRecording: true });
+        try {
+          // Without options, expo-audio would overwrite the previous clip, which may be resent.
+          await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
+          recorder.record();
+        } catch (error) {
+          await setAudioMode({ allowsRecording: false });
+          throw error;
+        }
+      },
+      async stop() {
+        try {
+          await recorder.stop();
+        } finally {
+          // While recording is allowed, iOS plays quietly through the earpiece.
+          await setAudioMode({ allowsRecording: false });
+        }
+        if (!recorder.uri) throw new Error('recorder.uri is null after stop()');
+        return openClip(recorder.uri);
+      },
+      getInputLevel() {
+        const decibels = recorder.getStatus().metering ?? SILENCE_DECIBELS;
+        return Math.min(1, Math.max(0, 1 - decibels / SILENCE_DECIBELS));
+      },
+    }),
+    [recorder, openClip],
+  );
+}

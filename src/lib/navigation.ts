@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+
+export type PaywallReason = 'trial-used' | 'minutes-used' | 'lesson' | 'practice-test' | 'upgrade';
+
+/** Closes the current screen. A screen opened by a deep link has no history and goes to Home. */
+export function closeScreen(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** Opens Sign in, which then closes itself, or is replaced by `nextPath` after success. */
+export function openSignIn(nextPath?: string): void {
+  router.push({ pathname: '/sign-in', params: nextPath ? { nextPath } : {} });
+}
+
+export function openPaywall(reason: PaywallReason): void {
+  router.push({ pathname: '/paywall', params: { reason } });
+}
+
+export function openWord(wordId: string): void {
+  router.push({ pathname: '/words/[wordId]', params: { wordId } });
+}
+
+export function openList(listId: string): void {
+  router.push({ pathname: '/lists/[listId]', params: { listId } });
+}
