@@ -1,0 +1,16 @@
+import Feather from '@expo/vector-icons/Feather';
+
+import { useColors, type ColorName } from '@/lib/theme';
+
+export type IconName = keyof typeof Feather.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the control or text beside it carries the label. */
+export function Icon({ name, size = 20, color = 'text' }: IconProps) {
+  return <Feather name={name} size={size} color={useColors()[color]} aria-hidden />;
+}

@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { groupForLineBreaks, type TextToken } from '@/lib/text-token';
+import { useColors, type ColorName } from '@/lib/theme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Emphasis on the characters from index `start` up to, but not including, `end`. */
+export interface TextHighlight {
+  start: number;
+  end: number;
+  kind: 'bold' | 'underline';
+  color: ColorName;
+}
+
+interface RubyTextProps {
+  tokens: readonly TextToken[];
+  highlights?: readonly TextHighlight[];
+  isPinyinShown?: boolean;
+  /** False where a tap has another meaning, such as inside a card that flips. */
+  opensMeanings?: boolean;
+  size?: number;
+  color?: ColorName;
+  pinyinColor?: ColorName;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+function openMeaning({ text, pinyin, wordId }: TextToken): void {
+  router.push({ pathname: '/meaning', params: { text, pinyin, ...(wordId && { wordId }) } });
+}
+
+/** A Chinese sentence with pinyin above each word. A word opens its meaning. */
+export function RubyText({
+  tokens,
+  highlights = [],
+  isPinyinShown = true,
+  opensMeanings = true,
+  size = 21,
+  color = 'text',
+  pinyinColor = 'textSecondary',
+  style,
+  testID,
+}: RubyTextProps) {
+  const colors = useColors();
+
+  function renderCharacter(character: string, index: number) {
+    const highlight = highlights.find(({ start, end }) => index >= start && index < end);
+    const isBold = highlight?.kind === 'bold';
+    const underlineColor = highlight?.kind === 'underline' ? highlight.color : 'transparent';
+    return (
+      <View key={index} style={[styles.character, { borderBottomColor: colors[underlineColor] }]}>
+        <Text size={size} weight={isBold ? 700 : 400} color={isBold ? highlight.color : color}>
+          {character}
+        </Text>
+      </View>
+    );
+  }
+
+  function renderToken(token: TextToken & { startIndex: number }) {
+    const isPressable = opensMeanings && token.pinyin !== '';
+    const Container = isPressable ? Touchable : View;
+    return (
+      <Container
+        key={token.startIndex}
+        {...(isPressable && { 'aria-label': token.text, onPress: () => openMeaning(token) })}
+        style={[styles.token, isPinyinShown && token.pinyin !== '' && styles.spacedToken]}
+      >
+        {isPinyinShown && token.pinyin !== '' && (
+          <Text variant="caption" color={pinyinColor} testID="pinyin">
+            {token.pinyin}
+          </Text>
+        )}
+        <View style={styles.characters}>
+          {[...token.text].map((character, offset) =>
+            renderCharacter(character, token.startIndex + offset),
+          )}
+        </View>
+      </Container>
+    );
+  }
+
+  return (
+    <View testID={testID} style={[styles.sentence, style]}>
+      {groupForLineBreaks(tokens).map((group, index) => (
+        <View key={index} style={styles.group}>
+          {group.map(renderToken)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sentence: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', rowGap: 2 },
+  group: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%' },
+  token: { alignItems: 'center', flexShrink: 1 },
+  spacedToken: { paddingHorizontal: 2 },
+  characters: { flexDirection: 'row', flexWrap: 'wrap' },
+  character: { borderBottomWidth: 2 },
+});

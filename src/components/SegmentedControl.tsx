@@ -1,0 +1,65 @@
+import { View } from 'react-native';
+
+import { createStyles, MINIMUM_TARGET_SIZE, radii, shadows, spacing } from '@/lib/theme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value extends string> {
+  segments: readonly { value: Value; label: string }[];
+  selectedValue: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  segments,
+  selectedValue,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.track}>
+      {segments.map(({ value, label }) => {
+        const isSelected = value === selectedValue;
+        return (
+          <Touchable
+            key={value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(value)}
+            testID={`segment-${value}`}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Text
+                variant="label"
+                size={13}
+                align="center"
+                color={isSelected ? 'text' : 'textSecondary'}
+              >
+                {label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.tile,
+    backgroundColor: colors.border,
+  },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: MINIMUM_TARGET_SIZE,
+    paddingVertical: spacing.xs,
+  },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 6, borderRadius: 8 },
+  selected: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.card },
+}));
