@@ -1,0 +1,33 @@
+import type { Catalog } from '@/data/dictionary/types';
+
+import { buildExampleFiles, readExamples } from './examples';
+import { readLists } from './lists';
+import type { ContentFiles } from './output';
+import { readScenarios } from './scenarios';
+import { ContentSource } from './table';
+import { buildWordFiles, readWords } from './words';
+
+export interface CompiledContent {
+  /** One line per fault, each with its file and line. The rest is usable only without faults. */
+  faults: string[];
+  catalog: Catalog;
+  files: ContentFiles;
+}
+
+/** Validates the source tables in `contentDirectory` and converts them to the app's format. */
+export function compileContent(contentDirectory: string): CompiledContent {
+  const source = new ContentSource(contentDirectory);
+  const words = readWords(source);
+  const examples = readExamples(source, words);
+  const lists = readLists(source, words);
+
+  return {
+    catalog: { lists: lists.map(({ list }) => list), scenarios: readScenarios(source) },
+    files: {
+      ...buildWordFiles(words),
+      ...buildExampleFiles(examples, words),
+      lists: Object.fromEntries(lists.map(({ list, wordIds }) => [list.id, wordIds])),
+    },
+    faults: source.faults,
+  };
+}

@@ -1,0 +1,4 @@
+export * from './catalog';
+export * from './loaders';
+export * from './queries';
+export * from './types';

@@ -1,0 +1,62 @@
+import type { Language } from '@/lib/i18n/languages';
+
+import type { Dictionary, Example, ExampleRecord, Word, WordRecord } from './types';
+
+export type ReadContent = (name: string) => Promise<string>;
+
+/** Parses a content file. The content build has validated it, so the type is trusted. */
+export async function loadContent<Content>(
+  readContent: ReadContent,
+  name: string,
+): Promise<Content> {
+  return JSON.parse(await readContent(name)) as Content;
+}
+
+function createWord(record: WordRecord, meaning: string): Word {
+  return {
+    id: record[0],
+    simplified: record[1],
+    traditional: record[2],
+    pinyin: record[3],
+    syllables: record[4],
+    hsk2Level: record[5],
+    hsk3Level: record[6],
+    partsOfSpeech: record[7],
+    classifierWordIds: record[8],
+    meaning,
+  };
+}
+
+export async function loadDictionary(
+  readContent: ReadContent,
+  language: Language,
+): Promise<Dictionary> {
+  const [records, meanings] = await Promise.all([
+    loadContent<WordRecord[]>(readContent, 'words'),
+    loadContent<string[]>(readContent, `meanings-${language}`),
+  ]);
+  const words = records.map((record, index) => createWord(record, meanings[index] ?? ''));
+  return { words, wordsById: new Map(words.map((word) => [word.id, word])) };
+}
+
+/** Returns the examples of each word that has any. */
+export async function loadExamples(
+  readContent: ReadContent,
+  language: Language,
+): Promise<ReadonlyMap<string, Example[]>> {
+  const [records, translations] = await Promise.all([
+    loadContent<ExampleRecord[]>(readContent, 'examples'),
+    loadContent<string[]>(readContent, `translations-${language}`),
+  ]);
+  const examplesByWordId = new Map<string, Example[]>();
+  records.forEach((record, index) => {
+    const example = { ...record, translation: translations[index] ?? '' };
+    examplesByWordId.set(record.wordId, [...(examplesByWordId.get(record.wordId) ?? []), example]);
+  });
+  return examplesByWordId;
+}
+
+/** Returns the words of `wordIds` in that order, without ids that this release does not know. */
+export function getWords(dictionary: Dictionary, wordIds: readonly string[]): Word[] {
+  return wordIds.flatMap((wordId) => dictionary.wordsById.get(wordId) ?? []);
+}
