@@ -1,0 +1,36 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '@/data/runtime-context';
+import { triggerHaptic } from '@/lib/haptics';
+import { showToast } from '@/lib/toast';
+
+import type { StoredCard } from './types';
+
+/** Returns the current owner's id: an account's id, or `guest`. */
+export function useOwnerId(): string {
+  return useStore(useRuntime().cards.store, (state) => state.ownerId);
+}
+
+/** Returns the cards of the words in study. */
+export function useCards(): ReadonlyMap<string, StoredCard> {
+  return useStore(useRuntime().cards.store, (state) => state.cardsByWordId);
+}
+
+export function useCard(wordId: string): StoredCard | undefined {
+  return useStore(useRuntime().cards.store, (state) => state.cardsByWordId.get(wordId));
+}
+
+/** Returns the mutation that puts words into study and confirms it with a toast. */
+export function useAddWords() {
+  const { t } = useTranslation();
+  const { cards } = useRuntime();
+  return useMutation({
+    mutationFn: (wordIds: readonly string[]) => cards.addWords(wordIds),
+    onSuccess(count) {
+      triggerHaptic('success');
+      showToast(count > 0 ? t('common.wordsAdded', { count }) : t('common.wordsAlreadyAdded'));
+    },
+  });
+}

@@ -1,0 +1,22 @@
+/** Issues the `updatedAt` stamps that decide sync conflicts. */
+export interface StampClock {
+  /** Returns the server's time as last measured, and never the same or an earlier value twice. */
+  createStamp(): number;
+  /** Sets the server's time minus this device's, in milliseconds. */
+  setServerOffset(offsetMs: number): void;
+}
+
+export function createStampClock(getDeviceTime: () => number = Date.now): StampClock {
+  let serverOffsetMs = 0;
+  let lastStamp = 0;
+  return {
+    createStamp() {
+      lastStamp = Math.max(getDeviceTime() + serverOffsetMs, lastStamp + 1);
+      return lastStamp;
+    },
+    setServerOffset(offsetMs) {
+      lastStamp += offsetMs - serverOffsetMs;
+      serverOffsetMs = offsetMs;
+    },
+  };
+}
