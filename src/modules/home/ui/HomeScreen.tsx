@@ -1,0 +1,14 @@
+import { Screen, TabHeader } from '@/components';
+import { useNow } from '@/lib/use-now';
+
+import { getGreeting } from '../logic/greeting';
+import { SpokenLevelHero } from './SpokenLevelHero';
+
+export function HomeScreen() {
+  const greeting = getGreeting(new Date(useNow()).getHours());
+  return (
+    <Screen isTab testID="home-screen" header={<TabHeader title={greeting} />}>
+      <SpokenLevelHero />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { NotFoundView, Screen } from '@/components';
+
+export function NotFoundScreen() {
+  return (
+    <Screen>
+      <NotFoundView />
+    </Screen>
+  );
+}
