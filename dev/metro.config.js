@@ -1,0 +1,14 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const releaseConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.blockList = releaseConfig.resolver.blockList;
+// expo-sqlite runs on WebAssembly in the browser preview.
+config.resolver.assetExts = [...releaseConfig.resolver.assetExts, 'wasm'];
+
+module.exports = config;

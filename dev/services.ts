@@ -1,0 +1,14 @@
+import type { PlatformServices } from '@/lib/services';
+
+import { createFakeBilling } from './billing/fake-billing';
+import { addOfflineSwitch } from './offline-switch';
+import type { DevPlatform } from './platform';
+import { addSampleClips } from './sample-clips';
+
+/** Returns the platform's services under the control of the developer menu. */
+export function addDeveloperControls({ services, downloadClip }: DevPlatform): PlatformServices {
+  return {
+    ...addSampleClips(addOfflineSwitch(services), downloadClip),
+    billing: createFakeBilling(),
+  };
+}
