@@ -31,9 +31,13 @@ def encode_samples(
     with av.open(buffer, "w", format=audio_format.container) as container:
         stream = cast(
             av.AudioStream,
-            container.add_stream(audio_format.codec, rate=audio_format.sample_rate, layout="mono"),
+            container.add_stream(
+                audio_format.codec,
+                rate=audio_format.sample_rate,
+                options={"b": str(audio_format.bit_rate)},
+                layout="mono",
+            ),
         )
-        stream.bit_rate = audio_format.bit_rate
         container.mux(stream.encode(frame))
         container.mux(stream.encode(None))
     return buffer.getvalue()
