@@ -1,6 +1,7 @@
 """Numbered pinyin syllables: `nv3`, with 5 for the neutral tone and `r5` for erhua."""
 
 from collections.abc import Sequence
+from functools import cache
 
 from pypinyin.contrib.tone_convert import to_tone
 
@@ -19,6 +20,11 @@ def replace_tone(syllable: str, tone: int) -> str:
 def format_syllables(syllables: Sequence[str]) -> str:
     """Spell one word with tone marks: `nv3 er2` gives `nǚ'ér`."""
     return "".join(
-        ("'" if index and syllable[0] in "aoe" else "") + to_tone(syllable)
+        ("'" if index and syllable[0] in "aoe" else "") + _add_tone_mark(syllable)
         for index, syllable in enumerate(syllables)
     )
+
+
+@cache
+def _add_tone_mark(syllable: str) -> str:
+    return to_tone(syllable)

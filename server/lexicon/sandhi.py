@@ -8,8 +8,8 @@ from lexicon.pinyin import ERHUA_SYLLABLE, NEUTRAL_TONE, get_tone, replace_tone
 from lexicon.tokens import Token
 
 _DIGITS = frozenset("〇零一二三四五六七八九十")
-_ORDINAL_PREFIXES = ("第", "初", "星期", "周", "礼拜", "之", "期末")
-_ORDINAL_NOUNS = ("月", "号", "楼", "年级", "班", "等奖", "是", "加", "减", "到", "和")
+_ORDINAL_PREFIXES = ("第", "初", "星期", "周", "礼拜", "之")
+_ORDINAL_NOUNS = ("月", "号", "楼", "年级", "班", "等奖", "是", "加", "减")
 
 
 def apply_tone_sandhi(tokens: Sequence[Token]) -> list[str]:

@@ -84,6 +84,8 @@ def _register_words() -> None:
     for text in (*get_words_by_spelling(), *get_reading_rules()):
         if not rjieba.has_word(text):
             rjieba.add_word(text, _ADDED_WORD_FREQUENCY, tag="x")
+        if _is_basic_compound(text) and len(rjieba.cut(text, False)) > 1:
+            rjieba.add_word(text, rjieba.suggest_freq(text), tag="x")
 
 
 @lru_cache(maxsize=4096)

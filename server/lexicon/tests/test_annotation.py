@@ -44,7 +44,13 @@ def test_word_id_follows_the_reading(text, expected):
 
 @pytest.mark.parametrize(
     ("text", "expected"),
-    [("这本书很好", "书"), ("我想喝杯茶", "茶"), ("这个小孩很高", "小孩儿"), ("三个人", "个")],
+    [
+        ("这本书很好", "书"),
+        ("我想喝杯茶", "茶"),
+        ("这个小孩很高", "小孩儿"),
+        ("三个人", "个"),
+        ("有的学生没来", "有的"),
+    ],
 )
 def test_listed_word_is_found_inside_a_phrase(text, expected):
     assert expected in [word.simplified for word in get_linked_words(text)]

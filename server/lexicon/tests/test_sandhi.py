@@ -13,6 +13,7 @@ from lexicon import annotate_text, apply_third_tone_sandhi, apply_tone_sandhi
         ("不好", "bu4 hao3"),
         ("一件", "yi2 jian4"),
         ("一杯", "yi4 bei1"),
+        ("一到家", "yi2 dao4 jia1"),
         ("一百", "yi4 bai3"),
         ("第一天", "di4 yi1 tian1"),
         ("十一岁", "shi2 yi1 sui4"),

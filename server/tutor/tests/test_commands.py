@@ -39,7 +39,7 @@ def create_result(kind, *, corrected_text=None, level_estimate="2", reply_text="
 
 
 def test_check_tutor_prints_each_stage(server):
-    server.respond_with(SPEECH, TRANSCRIPTION, REPLY, SPEECH, ASSESSMENT)
+    server.respond_with(REPLY, ASSESSMENT, SPEECH, TRANSCRIPTION, REPLY, SPEECH, ASSESSMENT)
 
     lines = run_command("check_tutor")[-4:]
 
@@ -54,17 +54,17 @@ def test_check_tutor_prints_each_stage(server):
 
 def test_check_tutor_transcribes_the_given_clip(server, tmp_path):
     (tmp_path / "answer.wav").write_bytes(SPEECH.body)
-    server.respond_with(TRANSCRIPTION, REPLY, SPEECH, ASSESSMENT)
+    server.respond_with(REPLY, ASSESSMENT, TRANSCRIPTION, REPLY, SPEECH, ASSESSMENT)
 
     run_command("check_tutor", "--clip", tmp_path / "answer.wav")
 
-    assert SPEECH.body in server.requests[0].body
+    assert SPEECH.body in server.requests[2].body
 
 
 def test_check_tutor_names_the_failed_stage_and_setting(server):
-    server.respond_with(SPEECH, TRANSCRIPTION, Response(status=401))
+    server.respond_with(REPLY, ASSESSMENT, SPEECH, Response(status=401))
 
-    with pytest.raises(CommandError, match=r"reply failed.*TUTOR_LANGUAGE_MODEL_API_KEY"):
+    with pytest.raises(CommandError, match=r"recognition failed.*TUTOR_RECOGNITION_API_KEY"):
         run_command("check_tutor")
 
 

@@ -99,7 +99,7 @@ def test_long_history_keeps_its_latest_turns_within_the_bound(context):
 )
 def test_messages_alternate_and_start_and_end_with_the_user(speakers, reply_kind, answer):
     history = tuple(HistoryTurn(speaker=speaker, text="好") for speaker in speakers)
-    context = replace(create_sample_context(question=""), history=history, reply_kind=reply_kind)
+    context = replace(create_sample_context(question=None), history=history, reply_kind=reply_kind)
 
     roles = [message["role"] for message in build_reply_messages(context, answer)]
 

@@ -8,12 +8,11 @@ from django.core.management.base import BaseCommand, CommandError, CommandParser
 
 from tutor.clips import Clip, InvalidClipError, decode_clip
 from tutor.errors import TutorError, TutorStage
-from tutor.interfaces import Assessment, SpeechAudio, SpeechRequest
+from tutor.interfaces import Assessment, Reply, ReplyAids, SpeechAudio, SpeechRequest, TalkContext
 from tutor.providers import get_language_model, get_speech_recognizer, get_speech_synthesizer
 from tutor.sample_context import create_sample_context
 
-SAMPLE_QUESTION = "你喜欢喝什么？"
-SAMPLE_ANSWER = "我喜欢喝茶。"
+DEFAULT_ANSWER = "你好，老师。"
 
 ResultT = TypeVar("ResultT")
 
@@ -32,25 +31,39 @@ class Command(BaseCommand):
         for role, server in settings.TUTOR_SERVERS.items():
             self.stdout.write(f"TUTOR_{role}_MODEL: {server['MODEL'] or 'not set'}")
         try:
-            self._run_turn(self._load_clip(clip))
+            opening, suggested_answer = self._open_talk()
+            context = create_sample_context(question=opening.text)
+            self._run_turn(context, self._load_clip(clip, suggested_answer))
         except (TutorError, InvalidClipError, OSError) as error:
             raise CommandError(str(error)) from error
 
-    def _load_clip(self, path: Path | None) -> Clip:
-        content = path.read_bytes() if path else self._synthesize_text(SAMPLE_ANSWER).content
-        clip = decode_clip(content)
+    def _open_talk(self) -> tuple[Reply, str]:
+        """Return the tutor's opening line and the first answer that it suggests."""
+        context = create_sample_context(question=None)
+        model = get_language_model()
+        opening = self._run_stage(
+            TutorStage.REPLY, lambda: model.generate_reply(context, None), lambda item: item.text
+        )
+        aids = self._run_stage(
+            TutorStage.ASSESSMENT,
+            lambda: model.generate_reply_aids(context, opening),
+            _describe_reply_aids,
+        )
+        return opening, next((item.text for item in aids.suggested_answers), DEFAULT_ANSWER)
+
+    def _load_clip(self, path: Path | None, text: str) -> Clip:
+        clip = decode_clip(path.read_bytes() if path else self._synthesize_text(text).content)
         if not clip.contains_speech():
             source = path or "the audio from TUTOR_SYNTHESIS_MODEL"
             raise CommandError(f"no speech was detected in {source}")
         return clip
 
-    def _run_turn(self, clip: Clip) -> None:
-        context = create_sample_context(question=SAMPLE_QUESTION)
+    def _run_turn(self, context: TalkContext, clip: Clip) -> None:
         model = get_language_model()
         answer = self._run_stage(
             TutorStage.RECOGNITION,
             lambda: get_speech_recognizer().transcribe_clip(clip, context),
-            lambda transcript: transcript or "no transcript",
+            str,
         )
         if answer is None:
             raise CommandError("recognition failed: no transcript; check TUTOR_RECOGNITION_MODEL")
@@ -84,9 +97,13 @@ class Command(BaseCommand):
         return result
 
 
+def _describe_reply_aids(aids: ReplyAids) -> str:
+    suggestions = " ".join(item.text for item in aids.suggested_answers)
+    return f"translation: {aids.translation}; suggestions: {suggestions or 'none'}"
+
+
 def _describe_assessment(assessment: Assessment) -> str:
-    suggestions = " ".join(item.text for item in assessment.reply_aids.suggested_answers)
     return (
         f"level {assessment.level_estimate}; correction: {assessment.corrected_text or 'none'}; "
-        f"translation: {assessment.answer_translation}; suggestions: {suggestions or 'none'}"
+        f"{_describe_reply_aids(assessment.reply_aids)}"
     )
