@@ -14,6 +14,7 @@ const INPUT_PATHS = [
   'content',
   'scripts/content',
   'src/data/dictionary',
+  'src/data/strokes',
   'src/lib/theme/typography.ts',
   'package-lock.json',
 ];

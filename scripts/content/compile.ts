@@ -4,6 +4,7 @@ import { buildExampleFiles, readExamples } from './examples';
 import { readLists } from './lists';
 import type { ContentFiles } from './output';
 import { readScenarios } from './scenarios';
+import { buildStrokeFiles, readStrokes } from './strokes';
 import { ContentSource } from './table';
 import { buildWordFiles, readWords } from './words';
 
@@ -26,6 +27,7 @@ export function compileContent(contentDirectory: string): CompiledContent {
     files: {
       ...buildWordFiles(words),
       ...buildExampleFiles(examples, words),
+      ...buildStrokeFiles(readStrokes(source, words)),
       lists: Object.fromEntries(lists.map(({ list, wordIds }) => [list.id, wordIds])),
     },
     faults: source.faults,
