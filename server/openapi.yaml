@@ -3,6 +3,24 @@ info:
   title: Kailiao API
   version: 1.0.0
 paths:
+  /account:
+    delete:
+      operationId: deleteAccount
+      description: Ends every session at once. The account's rows and recordings go
+        within 30 days.
+      tags:
+      - account
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/apple:
     post:
       operationId: signIn
@@ -186,6 +204,68 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /media/audio/{key}:
+    get:
+      operationId: getContentAudio
+      description: Serves AAC in M4A. `key` is `word-<word id>` or `example-<example
+        id>`.
+      parameters:
+      - in: path
+        name: key
+        schema:
+          type: string
+        required: true
+      tags:
+      - media
+      responses:
+        '200':
+          content:
+            audio/*:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            audio/*:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '416':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /media/strokes/{key}:
+    get:
+      operationId: getStrokes
+      description: Serves a character's strokes. `key` is its code point in lowercase
+        hexadecimal.
+      parameters:
+      - in: path
+        name: key
+        schema:
+          type: string
+        required: true
+      tags:
+      - media
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CharacterStrokes'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /phrase-audio/{token}:
     get:
       operationId: getPhraseAudio
@@ -286,6 +366,182 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SpokenWords'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sync/cards:
+    get:
+      operationId: pullCards
+      description: Returns the next cards that changed after `cursor`, tombstones
+        included.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: integer
+          minimum: 0
+        description: The last page's `cursor`, or 0.
+        required: true
+      - in: query
+        name: resetEpoch
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        required: true
+      tags:
+      - sync
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CardPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: uploadCards
+      description: Stores each card that wins against the account's copy. Safe to
+        repeat.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CardUploadRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CardReceipt'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sync/logs:
+    get:
+      operationId: pullLogs
+      description: Returns the next review logs that were stored after `cursor`.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: integer
+          minimum: 0
+        description: The last page's `cursor`, or 0.
+        required: true
+      - in: query
+        name: resetEpoch
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        required: true
+      tags:
+      - sync
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LogPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: uploadLogs
+      description: Appends review logs, deduplicated by `id`. Safe to repeat.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LogUploadRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BatchReceipt'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sync/reset:
+    post:
+      operationId: resetProgress
+      description: Deletes the progress of `resetEpoch` and starts the next epoch.
+        Safe to repeat.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResetEpochRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncState'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sync/state:
+    get:
+      operationId: getSyncState
+      description: Starts a sync. The other routes answer 409 `progress_reset` to
+        any other `resetEpoch`.
+      tags:
+      - sync
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncState'
           description: ''
         default:
           description: An error.
@@ -599,18 +855,15 @@ components:
           type: string
           format: uri
           nullable: true
-          readOnly: true
           description: The tutor saying the correct form.
         correction:
           allOf:
           - $ref: '#/components/schemas/Correction'
           nullable: true
-          readOnly: true
         level:
           allOf:
           - $ref: '#/components/schemas/AnswerLevel'
           nullable: true
-          readOnly: true
       required:
       - audioUrl
       - correction
@@ -677,11 +930,141 @@ components:
       required:
       - authorizationUrl
       - state
+    BatchReceipt:
+      type: object
+      properties:
+        rejections:
+          type: array
+          items:
+            $ref: '#/components/schemas/RowRejection'
+          description: Every other row is acknowledged.
+      required:
+      - rejections
     BillingPeriod:
       enum:
       - monthly
       - yearly
       type: string
+    Card:
+      type: object
+      properties:
+        wordId:
+          type: string
+          maxLength: 128
+          pattern: ^[-a-zA-Z0-9_]+$
+        state:
+          $ref: '#/components/schemas/CardState'
+        easeFactor:
+          type: number
+          format: double
+          maximum: 3
+          minimum: 1.3
+        intervalDays:
+          type: number
+          format: double
+          maximum: 36500
+          minimum: 0
+        reps:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        lapses:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        dueAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Epoch milliseconds.
+        updatedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Epoch milliseconds.
+        addedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Epoch milliseconds.
+        firstReviewedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          nullable: true
+          description: Epoch milliseconds.
+        isRemoved:
+          type: boolean
+      required:
+      - addedAt
+      - dueAt
+      - easeFactor
+      - firstReviewedAt
+      - intervalDays
+      - isRemoved
+      - lapses
+      - reps
+      - state
+      - updatedAt
+      - wordId
+    CardPage:
+      type: object
+      description: Subclasses add their rows with `source="rows"`.
+      properties:
+        cursor:
+          type: integer
+        hasMore:
+          type: boolean
+        cards:
+          type: array
+          items:
+            $ref: '#/components/schemas/Card'
+      required:
+      - cards
+      - cursor
+      - hasMore
+    CardReceipt:
+      type: object
+      properties:
+        rejections:
+          type: array
+          items:
+            $ref: '#/components/schemas/RowRejection'
+          description: Every other row is acknowledged.
+        cards:
+          type: array
+          items:
+            $ref: '#/components/schemas/Card'
+          description: The stored cards that differ from the upload.
+      required:
+      - cards
+      - rejections
+    CardState:
+      enum:
+      - new
+      - learning
+      - review
+      - relearning
+      type: string
+    CardUploadRequest:
+      type: object
+      properties:
+        resetEpoch:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        cards:
+          type: array
+          items:
+            $ref: '#/components/schemas/UploadedCardRequest'
+          description: At most 2000 rows.
+      required:
+      - cards
+      - resetEpoch
     CharacterRange:
       type: object
       description: Code point offsets into the tokens' joined text; `end` is exclusive.
@@ -693,6 +1076,18 @@ components:
       required:
       - end
       - start
+    CharacterStrokes:
+      type: object
+      properties:
+        character:
+          type: string
+        strokes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Stroke'
+      required:
+      - character
+      - strokes
     Correction:
       type: object
       description: The corrected answer or, for one with no Mandarin, how to say it
@@ -799,6 +1194,7 @@ components:
       - session_expired
       - subscription_required
       - allowance_exhausted
+      - progress_reset
       - talk_already_active
       - talk_not_active
       - turn_in_progress
@@ -841,6 +1237,37 @@ components:
       - th
       - id
       type: string
+    LogPage:
+      type: object
+      description: Subclasses add their rows with `source="rows"`.
+      properties:
+        cursor:
+          type: integer
+        hasMore:
+          type: boolean
+        logs:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewLog'
+      required:
+      - cursor
+      - hasMore
+      - logs
+    LogUploadRequest:
+      type: object
+      properties:
+        resetEpoch:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        logs:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewLogRequest'
+          description: At most 2000 rows.
+      required:
+      - logs
+      - resetEpoch
     PatchedProfileUpdateRequest:
       type: object
       properties:
@@ -948,7 +1375,6 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Suggestion'
-          readOnly: true
         isReported:
           type: boolean
       required:
@@ -991,6 +1417,89 @@ components:
       - wrong
       - inappropriate
       type: string
+    ResetEpochRequest:
+      type: object
+      properties:
+        resetEpoch:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - resetEpoch
+    ReviewLog:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        wordId:
+          type: string
+          maxLength: 128
+          pattern: ^[-a-zA-Z0-9_]+$
+        grade:
+          type: integer
+          maximum: 4
+          minimum: 1
+        mode:
+          $ref: '#/components/schemas/ReviewMode'
+        reviewedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Epoch milliseconds.
+      required:
+      - grade
+      - id
+      - mode
+      - reviewedAt
+      - wordId
+    ReviewLogRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        wordId:
+          type: string
+          minLength: 1
+          maxLength: 128
+          pattern: ^[-a-zA-Z0-9_]+$
+        grade:
+          type: integer
+          maximum: 4
+          minimum: 1
+        mode:
+          $ref: '#/components/schemas/ReviewMode'
+        reviewedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Epoch milliseconds.
+      required:
+      - grade
+      - id
+      - mode
+      - reviewedAt
+      - wordId
+    ReviewMode:
+      enum:
+      - flashcard
+      - quiz
+      type: string
+    RowRejection:
+      type: object
+      properties:
+        index:
+          type: integer
+          description: The row's position in the batch.
+        fieldErrors:
+          type: object
+          additionalProperties: {}
+      required:
+      - fieldErrors
+      - index
     SessionTokens:
       type: object
       properties:
@@ -1073,6 +1582,25 @@ components:
             type: string
       required:
       - wordIds
+    Stroke:
+      type: object
+      properties:
+        outline:
+          type: string
+          description: An SVG path in a 1024 square, origin at top left.
+        median:
+          type: array
+          items:
+            type: array
+            items:
+              type: number
+              format: double
+            maxItems: 2
+            minItems: 2
+          description: The points of the center line, in the direction of writing.
+      required:
+      - median
+      - outline
     Suggestion:
       type: object
       properties:
@@ -1089,6 +1617,20 @@ components:
       - audioUrl
       - tokens
       - translation
+    SyncState:
+      type: object
+      properties:
+        resetEpoch:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        serverTime:
+          type: integer
+          readOnly: true
+          description: Epoch milliseconds.
+      required:
+      - resetEpoch
+      - serverTime
     Talk:
       type: object
       properties:
@@ -1126,7 +1668,6 @@ components:
           readOnly: true
         secondsRemaining:
           type: integer
-          readOnly: true
         failedTurnCount:
           type: integer
           description: Failed turns since the last answered one.
@@ -1190,7 +1731,6 @@ components:
           readOnly: true
         secondsRemaining:
           type: integer
-          readOnly: true
         failedTurnCount:
           type: integer
           description: Failed turns since the last answered one.
@@ -1206,9 +1746,7 @@ components:
           items:
             $ref: '#/components/schemas/Turn'
         recap:
-          allOf:
-          - $ref: '#/components/schemas/Recap'
-          readOnly: true
+          $ref: '#/components/schemas/Recap'
       required:
       - endReason
       - endedAt
@@ -1290,7 +1828,6 @@ components:
           readOnly: true
         secondsRemaining:
           type: integer
-          readOnly: true
         failedTurnCount:
           type: integer
           description: Failed turns since the last answered one.
@@ -1422,7 +1959,6 @@ components:
           allOf:
           - $ref: '#/components/schemas/Answer'
           nullable: true
-          readOnly: true
         reply:
           $ref: '#/components/schemas/Reply'
       required:
@@ -1477,6 +2013,81 @@ components:
       required:
       - clip
       - turnId
+    UploadedCardRequest:
+      type: object
+      properties:
+        wordId:
+          type: string
+          minLength: 1
+          maxLength: 128
+          pattern: ^[-a-zA-Z0-9_]+$
+        state:
+          $ref: '#/components/schemas/CardState'
+        easeFactor:
+          type: number
+          format: double
+          maximum: 3
+          minimum: 1.3
+        intervalDays:
+          type: number
+          format: double
+          maximum: 36500
+          minimum: 0
+        reps:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        lapses:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        dueAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Epoch milliseconds.
+        updatedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Epoch milliseconds.
+        addedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Epoch milliseconds.
+        firstReviewedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          nullable: true
+          description: Epoch milliseconds.
+        isRemoved:
+          type: boolean
+        mergeId:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          nullable: true
+          description: For a guest's card, the time of the sign-in, which identifies
+            the merge.
+      required:
+      - addedAt
+      - dueAt
+      - easeFactor
+      - firstReviewedAt
+      - intervalDays
+      - isRemoved
+      - lapses
+      - reps
+      - state
+      - updatedAt
+      - wordId
   securitySchemes:
     accessToken:
       type: http

@@ -6,10 +6,10 @@ from typing import Any
 from config.environment import REPOSITORY_DIRECTORY, SERVER_DIRECTORY, env
 
 SECRET_KEY = env.str("SECRET_KEY")
-SECRET_KEY_FALLBACKS = env.list("SECRET_KEY_FALLBACKS", default=[])
 DEBUG = False
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 CONTENT_DIRECTORY = REPOSITORY_DIRECTORY / "content"
+GENERATED_CONTENT_DIRECTORY = REPOSITORY_DIRECTORY / "generated" / "content"
 
 INSTALLED_APPS = [
     "django.contrib.auth",
@@ -24,6 +24,8 @@ INSTALLED_APPS = [
     "tutor",
     "media_files",
     "talks",
+    "progress",
+    "account_deletion",
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
@@ -56,6 +58,7 @@ MAX_CLIP_BYTES = 2 * 1024 * 1024
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 REQUEST_BODY_LIMITS = [
     (r"^/talks/[^/]+/turns$", MAX_CLIP_BYTES + MULTIPART_OVERHEAD_BYTES),
+    (r"^/sync/", 1024 * 1024),
     (r"", 64 * 1024),
 ]
 
@@ -107,11 +110,17 @@ CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BEAT_SCHEDULE = {
     task: {"task": task, "schedule": interval, "options": {"expires": interval.total_seconds()}}
     for task, interval in {
+        "account_deletion.tasks.purge_deleted_accounts": timedelta(days=1),
         "accounts.tasks.delete_expired_credentials": timedelta(hours=1),
         "talks.tasks.close_dropped_talks": timedelta(seconds=10),
         "talks.tasks.purge_deleted_talks": timedelta(hours=1),
     }.items()
 }
+
+# Mail.
+globals().update(env.email("EMAIL_URL"))
+EMAIL_TIMEOUT = 10
+DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
 
 # HTTP API.
 REST_FRAMEWORK: dict[str, Any] = {
@@ -125,9 +134,11 @@ REST_FRAMEWORK: dict[str, Any] = {
         "default": "240/min",
         "sign_in": "60/min",
         "session": "120/min",
+        "sync": "600/min",
         "talk_start": "10/min",
         "turn": "30/min",
         "audio": "600/min",
+        "content": "1800/min",
     },
     "EXCEPTION_HANDLER": "config.errors.handle_exception",
     # uvicorn resolves the client address, so X-Forwarded-For is not read again.
@@ -144,10 +155,12 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
         "BillingPeriod": "billing.models.BillingPeriod",
+        "CardState": "progress.models.cards.CardState",
         "EndReason": "talks.models.EndReason",
         "ErrorCode": "config.errors.ErrorCode",
         "Language": "accounts.models.Language",
         "ReportReason": "talks.models.ReportReason",
+        "ReviewMode": "progress.models.cards.ReviewMode",
         "TalkStatus": "talks.models.TalkStatus",
         "Tier": "billing.models.Tier",
         "TurnKind": "talks.models.TurnKind",

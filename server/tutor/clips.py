@@ -83,6 +83,12 @@ def decode_clip(content: bytes) -> Clip:
         )
 
 
+def decode_samples(content: bytes, *, sample_rate: int) -> NDArray[np.int16]:
+    """Decode an audio file to mono, or raise a subclass of `InvalidClipError`."""
+    with _open_audio(content) as container:
+        return _decode_samples(container, sample_rate)
+
+
 def probe_file_extension(content: bytes) -> str:
     """Return the extension of an audio file, after checking that its first frame decodes."""
     with _open_audio(content) as container:
@@ -107,8 +113,8 @@ def _get_file_extension(container: InputContainer) -> str:
     return _FILE_EXTENSIONS.get(format_name, format_name)
 
 
-def _decode_samples(container: InputContainer) -> NDArray[np.int16]:
-    resampler = av.AudioResampler(format="s16", layout="mono", rate=SAMPLE_RATE)
+def _decode_samples(container: InputContainer, sample_rate: int = SAMPLE_RATE) -> NDArray[np.int16]:
+    resampler = av.AudioResampler(format="s16", layout="mono", rate=sample_rate)
     frames: list[av.AudioFrame] = []
     duration_seconds = 0.0
     for frame in container.decode(audio=0):

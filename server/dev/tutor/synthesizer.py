@@ -6,10 +6,10 @@ from itertools import groupby, islice
 
 import numpy as np
 
-from dev.tutor.encoding import AudioFormat, encode_samples
 from dev.tutor.espeak import ESPEAK_SAMPLE_RATE, generate_samples
 from lexicon import Token, annotate_text, apply_tone_sandhi, extract_han_characters, format_pinyin
 from lexicon.pinyin import ERHUA_SYLLABLE
+from tutor.encoding import AudioFormat, encode_samples
 from tutor.interfaces import SpeechAudio, SpeechRequest
 
 # espeak-ng's `cmn` voice takes characters but misreads many, so the lexicon supplies the reading.

@@ -6,10 +6,10 @@ from rest_framework import serializers
 from rest_framework.request import Request
 
 from config.views import PublicApiView, validate_input
-from dev.tutor.encoding import AudioFormat
 from dev.tutor.synthesizer import synthesize_audio_file
 from lexicon import contains_mandarin
 from tutor.clips import SAMPLE_RATE
+from tutor.encoding import AudioFormat
 from tutor.interfaces import SpeechRequest
 
 MAX_TEXT_LENGTH = 100

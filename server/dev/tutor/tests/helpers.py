@@ -2,10 +2,10 @@ from dataclasses import replace
 from uuid import uuid4
 
 from dev.tutor.dialogue import build_states
-from dev.tutor.encoding import AudioFormat, encode_samples
 from dev.tutor.language_model import ScriptedLanguageModel
 from dev.tutor.synthesizer import synthesize_audio_file
 from tutor.clips import SAMPLE_RATE, decode_clip
+from tutor.encoding import AudioFormat, encode_samples
 from tutor.interfaces import HistoryTurn, ReplyKind, Speaker, SpeechRequest, TalkContext
 from tutor.scenarios import get_scenario, get_scenarios
 
