@@ -30,6 +30,8 @@ class ErrorCode(models.TextChoices):
     SUBSCRIPTION_REQUIRED = "subscription_required"
     ALLOWANCE_EXHAUSTED = "allowance_exhausted"
 
+    PROGRESS_RESET = "progress_reset"
+
     TALK_ALREADY_ACTIVE = "talk_already_active"
     TALK_NOT_ACTIVE = "talk_not_active"
     TURN_IN_PROGRESS = "turn_in_progress"

@@ -75,15 +75,14 @@ CACHES: dict[str, dict[str, Any]] = {
     "default": {
         "BACKEND": "django.core.cache.backends.redis.RedisCache",
         "LOCATION": REDIS_URL,
-        "OPTIONS": {"socket_connect_timeout": 1, "socket_timeout": 1},
+        "OPTIONS": {"pool_class": "config.redis_pool.SharedConnectionPool", "socket_connect_timeout": 1, "socket_timeout": 1},
     }
 }
 CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
     "default": {
-        "BACKEND": "channels_redis.core.RedisChannelLayer",
-        # channels-redis blocks for 5 s on an idle socket, so socket_timeout must be longer.
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
         "CONFIG": {
-            "hosts": [{"address": REDIS_URL, "socket_timeout": 15, "socket_connect_timeout": 1}]
+            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 1}]
         },
     }
 }

@@ -5,9 +5,11 @@ from config.health import HealthView, ReadinessView
 urlpatterns: list[URLPattern | URLResolver] = [
     path("health", HealthView.as_view()),
     path("ready", ReadinessView.as_view()),
+    path("", include("account_deletion.urls")),
     path("", include("accounts.urls")),
     path("", include("media_files.urls")),
     path("", include("profiles.urls")),
+    path("", include("progress.urls")),
     path("", include("talks.urls")),
 ]
 

@@ -24,6 +24,8 @@ DEFAULT_VARIABLES = {
     "ALLOWED_HOSTS": "*",
     "APPLE_CLIENT_ID": "app.kailiao.dev",
     "DATABASE_URL": "postgres://localhost/kailiao",
+    "DEFAULT_FROM_EMAIL": "kailiao@localhost",
+    "EMAIL_URL": "consolemail://",
     "SECRET_KEY": "development-only-secret-key-that-protects-nothing",
     "TOKEN_ENCRYPTION_KEYS": "ZGV2ZWxvcG1lbnQtb25seS1lbmNyeXB0aW9uLWtleSE=",
 }

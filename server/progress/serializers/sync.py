@@ -1,0 +1,75 @@
+"""The parts that every sync route shares."""
+
+from dataclasses import dataclass
+from typing import Any
+
+from rest_framework import serializers
+
+from progress.sync import MAX_BATCH_SIZE, get_server_time
+
+MAX_EPOCH_MILLISECONDS = 8_640_000_000_000_000  # The last instant of a JavaScript Date.
+MAX_INTEGER = 2**31 - 1
+
+
+class EpochMillisecondsField(serializers.IntegerField):
+    def __init__(self, **options: Any) -> None:
+        options.setdefault("help_text", "Epoch milliseconds.")
+        super().__init__(min_value=0, max_value=MAX_EPOCH_MILLISECONDS, **options)
+
+
+@dataclass(frozen=True, kw_only=True)
+class Batch:
+    rows: list[dict[str, Any]]
+    rejections: list[dict[str, Any]]
+
+
+class BatchField(serializers.ListField):
+    """Validates rows one by one into a `Batch`, so that a bad row does not fail the others."""
+
+    def __init__(self, *, child: serializers.Serializer) -> None:
+        super().__init__(child=child, help_text=f"At most {MAX_BATCH_SIZE} rows.")
+
+    def run_child_validation(self, data: list[Any]) -> Batch:
+        if len(data) > MAX_BATCH_SIZE:
+            raise serializers.ValidationError(
+                f"a batch holds at most {MAX_BATCH_SIZE} rows, not {len(data)}"
+            )
+        batch = Batch(rows=[], rejections=[])
+        for index, row in enumerate(data):
+            try:
+                batch.rows.append(self.child.run_validation(row))
+            except serializers.ValidationError as error:
+                field_errors = serializers.as_serializer_error(error)
+                batch.rejections.append({"index": index, "field_errors": field_errors})
+        return batch
+
+
+class RowRejectionSerializer(serializers.Serializer):
+    index = serializers.IntegerField(help_text="The row's position in the batch.")
+    fieldErrors = serializers.DictField(source="field_errors")
+
+
+class BatchReceiptSerializer(serializers.Serializer):
+    rejections = RowRejectionSerializer(many=True, help_text="Every other row is acknowledged.")
+
+
+class ResetEpochSerializer(serializers.Serializer):
+    resetEpoch = serializers.IntegerField(source="reset_epoch", min_value=0, max_value=MAX_INTEGER)
+
+
+class SyncStateSerializer(ResetEpochSerializer):
+    serverTime = serializers.SerializerMethodField("read_clock", help_text="Epoch milliseconds.")
+
+    def read_clock(self, _state: object) -> int:
+        return get_server_time()
+
+
+class PageQuerySerializer(ResetEpochSerializer):
+    cursor = serializers.IntegerField(min_value=0, help_text="The last page's `cursor`, or 0.")
+
+
+class PageSerializer(serializers.Serializer):
+    """Subclasses add their rows with `source="rows"`."""
+
+    cursor = serializers.IntegerField()
+    hasMore = serializers.BooleanField(source="has_more")

@@ -1,0 +1,11 @@
+from django.urls import path
+
+from progress.views.cards import CardsView, LogsView
+from progress.views.sync import ResetView, SyncStateView
+
+urlpatterns = [
+    path("sync/state", SyncStateView.as_view()),
+    path("sync/reset", ResetView.as_view()),
+    path("sync/cards", CardsView.as_view()),
+    path("sync/logs", LogsView.as_view()),
+]
