@@ -18,6 +18,8 @@ export interface CardStore {
   clock: StampClock;
   /** Makes `ownerId` the current owner and reads that owner's cards. */
   loadOwner(ownerId: string): Promise<void>;
+  /** Reads the current owner's cards again, after a write that bypassed `writeCards`. */
+  reloadCards(): Promise<void>;
   /** Stores the cards that `work` returns, in one transaction with whatever else it writes. */
   writeCards(
     ownerId: string,
@@ -56,6 +58,13 @@ export function createCardStore(database: Database, clock: StampClock, ownerId: 
     return changedCards;
   };
 
+  async function reloadCards(): Promise<void> {
+    const currentOwnerId = store.getState().ownerId;
+    const cards = await selectCards(database, currentOwnerId);
+    if (store.getState().ownerId !== currentOwnerId) return;
+    store.setState({ cardsByWordId: applyChanges(new Map(), cards) });
+  }
+
   function markEdited(card: StoredCard): StoredCard {
     const updatedAt = Math.max(clock.createStamp(), card.updatedAt + 1);
     return { ...card, updatedAt, isDirty: true };
@@ -65,13 +74,12 @@ export function createCardStore(database: Database, clock: StampClock, ownerId: 
     store,
     clock,
     writeCards,
-    async loadOwner(newOwnerId) {
+    reloadCards,
+    loadOwner(newOwnerId) {
       if (newOwnerId !== store.getState().ownerId) {
         store.setState({ ownerId: newOwnerId, cardsByWordId: new Map() });
       }
-      const cards = await selectCards(database, newOwnerId);
-      if (store.getState().ownerId !== newOwnerId) return;
-      store.setState({ cardsByWordId: applyChanges(new Map(), cards) });
+      return reloadCards();
     },
     async addWords(wordIds) {
       const currentOwnerId = store.getState().ownerId;

@@ -18,18 +18,33 @@ const COLUMNS_BY_FIELD = {
 } satisfies Record<Exclude<keyof StoredCard, 'userId'>, string>;
 
 const FIELDS = Object.entries(COLUMNS_BY_FIELD);
+const COLUMNS = Object.values(COLUMNS_BY_FIELD);
+const SELECTED_FIELDS = FIELDS.map(([field, column]) => `${column} AS ${field}`).join(', ');
+const REPLACED_COLUMNS = COLUMNS.map((column) => `${column} = excluded.${column}`).join(', ');
 
-const SELECT_SQL = `
-  SELECT ${FIELDS.map(([field, column]) => `${column} AS ${field}`).join(', ')}
-  FROM cards WHERE owner_id = ?`;
+const SELECT_SQL = `SELECT ${SELECTED_FIELDS} FROM cards WHERE owner_id = ?`;
 
 // One JSON parameter makes any number of cards a single call into the native module.
+// SQLite needs the WHERE clause to tell ON CONFLICT from a join's ON.
 const UPSERT_SQL = `
-  INSERT OR REPLACE INTO cards (owner_id, ${FIELDS.map(([, column]) => column).join(', ')})
-  SELECT ?, ${FIELDS.map(([field]) => `value ->> '${field}'`).join(', ')} FROM json_each(?)`;
+  INSERT INTO cards (owner_id, ${COLUMNS.join(', ')})
+  SELECT ?, ${FIELDS.map(([field]) => `value ->> '${field}'`).join(', ')} FROM json_each(?)
+  WHERE true ON CONFLICT DO UPDATE SET ${REPLACED_COLUMNS}`;
+
+// The server can merge with any card that it has. An unsent one must be compared here.
+const COPY_SQL = `
+  INSERT INTO cards (owner_id, merge_id, ${COLUMNS.join(', ')})
+  SELECT ?, ?, ${COLUMNS.join(', ')} FROM cards WHERE owner_id = ?
+  ON CONFLICT DO UPDATE SET merge_id = excluded.merge_id, ${REPLACED_COLUMNS}
+  WHERE NOT is_dirty OR (excluded.reps, excluded.updated_at) > (reps, updated_at)`;
 
 type CardRow = Omit<StoredCard, 'userId' | 'isRemoved' | 'isDirty'> &
   Record<'isRemoved' | 'isDirty', number>;
+
+function parseRow<Row extends CardRow>(row: Row, ownerId: string) {
+  const userId = getOwnerUserId(ownerId);
+  return { ...row, userId, isRemoved: row.isRemoved === 1, isDirty: row.isDirty === 1 };
+}
 
 /** Returns the owner's cards of `wordIds`, or all of them. Tombstones are included. */
 export async function selectCards(
@@ -43,13 +58,7 @@ export async function selectCards(
         JSON.stringify(wordIds),
       ])
     : executor.select<CardRow>(SELECT_SQL, [ownerId]));
-  const userId = getOwnerUserId(ownerId);
-  return rows.map((row) => ({
-    ...row,
-    userId,
-    isRemoved: row.isRemoved === 1,
-    isDirty: row.isDirty === 1,
-  }));
+  return rows.map((row) => parseRow(row, ownerId));
 }
 
 export function upsertCards(
@@ -58,4 +67,57 @@ export function upsertCards(
   cards: readonly StoredCard[],
 ): Promise<void> {
   return executor.run(UPSERT_SQL, [ownerId, JSON.stringify(cards)]);
+}
+
+/** Returns unsent cards. `mergeId` is set on those that came from the guest. */
+export async function selectDirtyCards(
+  executor: SqlExecutor,
+  ownerId: string,
+  limit: number,
+): Promise<(StoredCard & { mergeId: number | null })[]> {
+  const rows = await executor.select<CardRow & { mergeId: number | null }>(
+    `SELECT ${SELECTED_FIELDS}, merge_id AS mergeId FROM cards
+     WHERE owner_id = ? AND is_dirty LIMIT ?`,
+    [ownerId, limit],
+  );
+  return rows.map((row) => parseRow(row, ownerId));
+}
+
+export async function countDirtyCards(executor: SqlExecutor, ownerId: string): Promise<number> {
+  const [row] = await executor.select<{ rowCount: number }>(
+    'SELECT count(*) AS rowCount FROM cards WHERE owner_id = ? AND is_dirty',
+    [ownerId],
+  );
+  return row?.rowCount ?? 0;
+}
+
+/** Copies a guest's cards, which are all dirty, and marks them for the sign-in merge. */
+export function copyGuestCards(
+  executor: SqlExecutor,
+  copy: { sourceOwnerId: string; targetOwnerId: string; mergeId: number },
+): Promise<void> {
+  return executor.run(COPY_SQL, [copy.targetOwnerId, copy.mergeId, copy.sourceOwnerId]);
+}
+
+export function clearMergeIds(
+  executor: SqlExecutor,
+  ownerId: string,
+  wordIds: readonly string[],
+): Promise<void> {
+  return executor.run(
+    `UPDATE cards SET merge_id = NULL
+     WHERE owner_id = ? AND word_id IN (SELECT value FROM json_each(?)) AND merge_id IS NOT NULL`,
+    [ownerId, JSON.stringify(wordIds)],
+  );
+}
+
+/** Adds `shiftMs` to each stamp after `laterThan` on an unsent card of any owner. */
+export function shiftDirtyStamps(
+  executor: SqlExecutor,
+  { shiftMs, laterThan }: { shiftMs: number; laterThan: number },
+): Promise<void> {
+  return executor.run(
+    'UPDATE cards SET updated_at = updated_at + ? WHERE is_dirty AND updated_at > ?',
+    [shiftMs, laterThan],
+  );
 }

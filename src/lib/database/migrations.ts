@@ -17,16 +17,18 @@ export const MIGRATIONS: string[] = [
     first_reviewed_at INTEGER,
     is_removed INTEGER NOT NULL,
     is_dirty INTEGER NOT NULL,
+    merge_id INTEGER,
     PRIMARY KEY (owner_id, word_id)
   ) WITHOUT ROWID;
   CREATE TABLE review_logs (
-    id TEXT PRIMARY KEY,
+    id TEXT NOT NULL,
     owner_id TEXT NOT NULL,
     word_id TEXT NOT NULL,
     grade INTEGER NOT NULL,
     mode TEXT NOT NULL,
     reviewed_at INTEGER NOT NULL,
-    is_dirty INTEGER NOT NULL
+    is_dirty INTEGER NOT NULL,
+    PRIMARY KEY (id, owner_id)
   );
   CREATE INDEX review_logs_by_time ON review_logs (owner_id, reviewed_at);
   CREATE INDEX dirty_review_logs ON review_logs (owner_id) WHERE is_dirty;

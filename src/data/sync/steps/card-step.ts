@@ -1,0 +1,82 @@
+import {
+  clearMergeIds,
+  copyGuestCards,
+  countDirtyCards,
+  selectCards,
+  selectDirtyCards,
+} from '@/data/cards/card-table';
+import type { StoredCard } from '@/data/cards/types';
+import { getResponseData, type Schemas } from '@/lib/api/client';
+import type { SqlExecutor } from '@/lib/database';
+
+import { BATCH_SIZE, pullPages, uploadBatches } from '../paging';
+import type { SyncContext, SyncStep } from '../types';
+
+type ServerCard = Schemas['Card'];
+
+function indexByWordId<Card extends { wordId: string }>(cards: Card[]): Map<string, Card> {
+  return new Map(cards.map((card) => [card.wordId, card]));
+}
+
+async function selectLocalCards(transaction: SqlExecutor, userId: string, cards: ServerCard[]) {
+  const wordIds = cards.map((card) => card.wordId);
+  return indexByWordId(await selectCards(transaction, userId, wordIds));
+}
+
+/** Returns what the device keeps once the server has answered `sent` with `stored`. */
+function acknowledgeCard(local: StoredCard, sent: StoredCard, stored: ServerCard): StoredCard {
+  if (local.updatedAt === sent.updatedAt) return { ...local, ...stored, isDirty: false };
+  // Edited during the upload. A merge restamps its winner, and the edit must stay the later one.
+  const isRestamped = stored.reps === sent.reps && stored.dueAt === sent.dueAt;
+  const updatedAt = isRestamped ? Math.max(local.updatedAt, stored.updatedAt + 1) : local.updatedAt;
+  return { ...local, updatedAt };
+}
+
+function uploadCards(context: SyncContext): Promise<void> {
+  const { api, userId, resetEpoch } = context;
+  return uploadBatches(
+    context,
+    (transaction) => selectDirtyCards(transaction, userId, BATCH_SIZE),
+    async (sentCards) => {
+      const cards = sentCards.map(({ userId: _userId, isDirty: _isDirty, ...card }) => card);
+      const receipt = await getResponseData(
+        api.PUT('/sync/cards', { body: { resetEpoch, cards } }),
+      );
+      context.reportRejections('cards', receipt.rejections);
+      const storedCards = indexByWordId(receipt.cards);
+      await context.writeCards(async (transaction) => {
+        const localCards = await selectLocalCards(transaction, userId, sentCards);
+        await clearMergeIds(transaction, userId, [...localCards.keys()]);
+        return sentCards.flatMap((sent) => {
+          const local = localCards.get(sent.wordId);
+          return local ? acknowledgeCard(local, sent, storedCards.get(sent.wordId) ?? sent) : [];
+        });
+      });
+    },
+  );
+}
+
+function pullCards(context: SyncContext): Promise<void> {
+  const { api, userId } = context;
+  return pullPages(context, 'cards', async (query) => {
+    const page = await getResponseData(api.GET('/sync/cards', { params: { query } }));
+    await context.writeCards(async (transaction) => {
+      const localCards = await selectLocalCards(transaction, userId, page.cards);
+      // A dirty card gets the server's copy in the answer to its upload, if that copy wins.
+      return page.cards
+        .filter((card) => !localCards.get(card.wordId)?.isDirty)
+        .map((card) => ({ ...card, userId, isDirty: false }));
+    });
+    return page;
+  });
+}
+
+export const cardStep: SyncStep = {
+  tables: ['cards'],
+  copyGuestRows: copyGuestCards,
+  countPending: countDirtyCards,
+  async run(context) {
+    await uploadCards(context);
+    await pullCards(context);
+  },
+};
