@@ -21,8 +21,8 @@ from talks.models import EndReason, SpokenWord, Talk, Turn, TurnKind, TurnLease
 from talks.pipeline import TurnListener, build_unavailable_error, process_answer
 from talks.recap import extract_word_ids
 from talks.selectors import get_talk
-from tutor.clips import Clip, ClipTooLargeError, ClipTooLongError, UndecodableClipError, decode_clip
 from tutor.errors import TutorError, TutorStage
+from tutor.uploads import decode_upload
 
 LEASE_POLL_INTERVAL_SECONDS = 0.2
 
@@ -53,7 +53,7 @@ def submit_turn(
     if lease is not None and lease.client_id == client_id:
         wait_for_turn(user_id=user_id, talk_id=talk_id)
     release_connection()
-    clip = _decode_upload(content)
+    clip = decode_upload(content)
     contains_speech = clip.contains_speech()
 
     with lock_talk(user_id=user_id, talk_id=talk_id) as talk:
@@ -109,17 +109,6 @@ def report_reply(*, user_id: UUID, talk_id: UUID, turn_id: UUID, reason: str) ->
     turn.save(update_fields=["report_reason", "reported_at"])
 
 
-def _decode_upload(content: bytes) -> Clip:
-    try:
-        return decode_clip(content)
-    except ClipTooLargeError as error:
-        raise ApiError(ErrorCode.BODY_TOO_LARGE, str(error), status=413) from error
-    except ClipTooLongError as error:
-        raise ApiError(ErrorCode.CLIP_TOO_LONG, str(error), status=422) from error
-    except UndecodableClipError as error:
-        raise ApiError(ErrorCode.CLIP_UNDECODABLE, str(error), status=422) from error
-
-
 def _check_accepts_turn(talk: Talk) -> None:
     if not talk.is_active:
         raise ApiError(ErrorCode.TALK_NOT_ACTIVE, f"talk status is {talk.status}", status=409)
@@ -161,10 +150,9 @@ def _refund_lease(lease: TurnLease) -> Talk:
 
 
 def _build_failure(talk: Talk, error: TutorError) -> ApiError:
-    seconds_used = talk.calculate_charged_seconds(talk.ended_at or timezone.now())
     return build_unavailable_error(
         error,
-        secondsRemaining=talk.max_seconds - seconds_used,
+        secondsRemaining=talk.calculate_remaining_seconds(),
         failedTurnCount=talk.failed_turn_count,
     )
 
