@@ -4,14 +4,14 @@ from channels.routing import ProtocolTypeRouter
 from django.core.asgi import get_asgi_application
 
 from config.body_limit import BodyLimitMiddleware
-from lexicon import load_lexicon
+from config.warm_up import warm_up_process
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 http_application = get_asgi_application()
 
 from talks.routing import websocket_application  # noqa: E402 (needs the loaded apps)
 
-load_lexicon()
+warm_up_process()
 
 application = ProtocolTypeRouter(
     {"http": BodyLimitMiddleware(http_application), "websocket": websocket_application}

@@ -24,6 +24,7 @@ INSTALLED_APPS = [
     "tutor",
     "media_files",
     "talks",
+    "pronunciation",
     "progress",
     "account_deletion",
 ]
@@ -58,6 +59,7 @@ MAX_CLIP_BYTES = 2 * 1024 * 1024
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 REQUEST_BODY_LIMITS = [
     (r"^/talks/[^/]+/turns$", MAX_CLIP_BYTES + MULTIPART_OVERHEAD_BYTES),
+    (r"^/tone-assessments$", 512 * 1024 + MULTIPART_OVERHEAD_BYTES),
     (r"^/sync/", 1024 * 1024),
     (r"", 64 * 1024),
 ]
@@ -75,15 +77,17 @@ CACHES: dict[str, dict[str, Any]] = {
     "default": {
         "BACKEND": "django.core.cache.backends.redis.RedisCache",
         "LOCATION": REDIS_URL,
-        "OPTIONS": {"pool_class": "config.redis_pool.SharedConnectionPool", "socket_connect_timeout": 1, "socket_timeout": 1},
+        "OPTIONS": {
+            "pool_class": "config.redis_pool.SharedConnectionPool",
+            "socket_connect_timeout": 1,
+            "socket_timeout": 1,
+        },
     }
 }
 CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-        "CONFIG": {
-            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 1}]
-        },
+        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_connect_timeout": 1}]},
     }
 }
 STORAGES: dict[str, dict[str, Any]] = {
@@ -136,6 +140,7 @@ REST_FRAMEWORK: dict[str, Any] = {
         "sync": "600/min",
         "talk_start": "10/min",
         "turn": "30/min",
+        "tones": "30/min",
         "audio": "600/min",
         "content": "1800/min",
     },
@@ -162,6 +167,7 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
         "ReviewMode": "progress.models.cards.ReviewMode",
         "TalkStatus": "talks.models.TalkStatus",
         "Tier": "billing.models.Tier",
+        "ToneOutcome": "pronunciation.assessment.ToneOutcome",
         "TurnKind": "talks.models.TurnKind",
         "TurnOutcome": "talks.turns.TurnOutcome",
     },

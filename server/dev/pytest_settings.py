@@ -1,7 +1,12 @@
-"""Settings for pytest: development settings that write no files."""
+"""Settings for pytest: development settings that write no files and call no model server."""
 
-from dev import settings as development
-from dev.settings import *  # noqa: F403
+import os
+
+for role in ("RECOGNITION", "LANGUAGE_MODEL", "SYNTHESIS"):
+    os.environ[f"TUTOR_{role}_BASE_URL"] = ""
+
+from dev import settings as development  # noqa: E402 (reads the variables above)
+from dev.settings import *  # noqa: E402, F403
 
 STORAGES = {
     **development.STORAGES,

@@ -1,4 +1,5 @@
 import uuid
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from django.contrib.postgres.fields import ArrayField
@@ -30,6 +31,16 @@ class TurnKind(models.TextChoices):
 class ReportReason(models.TextChoices):
     WRONG = "wrong"
     INAPPROPRIATE = "inappropriate"
+
+
+@dataclass(frozen=True)
+class Phrase:
+    """A sentence of a turn that is synthesized on demand. `index` is unique within the turn."""
+
+    turn_id: int
+    index: int
+    text: str
+    translation: str
 
 
 class Talk(models.Model):
@@ -92,6 +103,9 @@ class Talk(models.Model):
         """When the countdown reaches zero. Each refund moves it later."""
         return self.started_at + self.refunded_duration + timedelta(seconds=self.max_seconds)
 
+    def calculate_remaining_seconds(self) -> int:
+        return self.max_seconds - self.calculate_charged_seconds(self.ended_at or timezone.now())
+
     def calculate_charged_seconds(self, until: datetime) -> int:
         """Returns the whole seconds from the start to `until`, less refunds, within the limit."""
         elapsed = until - self.started_at - self.refunded_duration
@@ -143,14 +157,18 @@ class Turn(models.Model):
         return str(self.client_id)
 
     @property
-    def correct_form(self) -> str:
-        """The answer in correct Mandarin; empty if there is none."""
-        return self.corrected_text or (self.transcript if self.is_mandarin else "")
+    def correct_phrase(self) -> Phrase | None:
+        """The answer in correct Mandarin, if there is such a form."""
+        text = self.corrected_text or (self.transcript if self.is_mandarin else "")
+        return Phrase(self.id, 0, text, self.answer_translation) if text else None
 
     @property
-    def phrases(self) -> list[str]:
-        """The texts that are synthesized on demand: the correct form, then the suggestions."""
-        return [self.correct_form, *(suggestion["text"] for suggestion in self.suggestions)]
+    def suggested_phrases(self) -> list[Phrase]:
+        return [Phrase(self.id, index, **item) for index, item in enumerate(self.suggestions, 1)]
+
+    def get_phrase(self, index: int) -> Phrase:
+        phrases = [self.correct_phrase, *self.suggested_phrases]
+        return next(phrase for phrase in phrases if phrase and phrase.index == index)
 
 
 class TurnLease(models.Model):
@@ -170,7 +188,7 @@ class TurnLease(models.Model):
 
 
 class PhraseAudio(models.Model):
-    """The synthesized audio of `turn.phrases[phrase_index]`."""
+    """The synthesized audio of a Phrase."""
 
     turn = models.ForeignKey(Turn, on_delete=models.CASCADE, db_index=False)
     phrase_index = models.PositiveSmallIntegerField()

@@ -19,7 +19,9 @@ def get_or_synthesize_phrase(*, turn_id: int, phrase_index: int) -> str:
         return audio.audio_key
 
     try:
-        key = synthesize_to_storage(turn.talk, SpeechRequest(text=turn.phrases[phrase_index]))
+        key = synthesize_to_storage(
+            turn.talk, SpeechRequest(text=turn.get_phrase(phrase_index).text)
+        )
     except TutorError as error:
         raise build_unavailable_error(error) from error
     audio, is_created = PhraseAudio.objects.get_or_create(

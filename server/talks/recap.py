@@ -27,7 +27,7 @@ def build_recap(talk: Talk) -> Recap:
     initial_level = next((turn.level_before for turn in phrases if turn.level_after), None)
     return Recap(
         phrases=phrases,
-        word_ids=extract_word_ids(turn.correct_form for turn in phrases),
+        word_ids=extract_word_ids(turn.corrected_text or turn.transcript for turn in phrases),
         spoken_target_word_ids=[id_ for id_ in talk.target_word_ids if id_ in spoken_word_ids],
         levels=[initial_level, *levels] if initial_level else levels,
     )

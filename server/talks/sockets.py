@@ -20,7 +20,7 @@ from talks.models import Talk, Turn
 from talks.serializers.events import ReplyEventSerializer, TranscriptEventSerializer
 
 TICKET_LIFETIME_SECONDS = 30
-PUBLISH_TIMEOUT_SECONDS = 0.5
+PUBLISH_TIMEOUT_SECONDS = 2
 
 logger = logging.getLogger(__name__)
 

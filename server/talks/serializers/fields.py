@@ -11,6 +11,8 @@ from lexicon import annotate_text
 from media_files.recording_views import RECORDING_ROUTE
 from media_files.signing import build_signed_path
 from talks.level import round_level
+from talks.models import Phrase
+from talks.phrase_audio import PHRASE_AUDIO_ROUTE
 
 
 class TokenSerializer(serializers.Serializer):
@@ -46,3 +48,12 @@ class RecordingUrlField(serializers.Field):
 
     def to_representation(self, value: str) -> str:
         return self.context["request"].build_absolute_uri(build_signed_path(RECORDING_ROUTE, value))
+
+
+@extend_schema_field(OpenApiTypes.URI)
+class PhraseUrlField(serializers.Field):
+    """Represents a phrase as the signed URL that synthesizes it."""
+
+    def to_representation(self, value: Phrase) -> str:
+        path = build_signed_path(PHRASE_AUDIO_ROUTE, [value.turn_id, value.index])
+        return self.context["request"].build_absolute_uri(path)

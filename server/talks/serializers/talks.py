@@ -1,11 +1,8 @@
-from typing import Any
-
-from django.utils import timezone
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from talks.models import EndReason, Talk, TalkStatus
-from talks.recap import build_recap
+from talks.recap import Recap, build_recap
 from talks.serializers.fields import LevelField
 from talks.serializers.turns import AnswerSerializer, TurnSerializer
 from talks.turns import TurnOutcome
@@ -23,7 +20,7 @@ class TalkSerializer(serializers.Serializer):
     endedAt = serializers.DateTimeField(source="ended_at", allow_null=True)
     maxSeconds = serializers.IntegerField(source="max_seconds")
     secondsUsed = serializers.SerializerMethodField("get_seconds_used")
-    secondsRemaining = serializers.SerializerMethodField("get_seconds_remaining")
+    secondsRemaining = serializers.IntegerField(source="calculate_remaining_seconds")
     failedTurnCount = serializers.IntegerField(
         source="failed_turn_count", help_text="Failed turns since the last answered one."
     )
@@ -37,10 +34,7 @@ class TalkSerializer(serializers.Serializer):
         return talk.end_reason or None
 
     def get_seconds_used(self, talk: Talk) -> int:
-        return talk.calculate_charged_seconds(talk.ended_at or timezone.now())
-
-    def get_seconds_remaining(self, talk: Talk) -> int:
-        return talk.max_seconds - self.get_seconds_used(talk)
+        return talk.max_seconds - talk.calculate_remaining_seconds()
 
 
 class RecapSerializer(serializers.Serializer):
@@ -55,14 +49,13 @@ class RecapSerializer(serializers.Serializer):
         child=LevelField(), help_text="The level before the first answer, then after each."
     )
 
+    def get_attribute(self, talk: Talk) -> Recap:
+        return build_recap(talk)
+
 
 class TalkDetailSerializer(TalkSerializer):
     turns = TurnSerializer(many=True)
-    recap = serializers.SerializerMethodField()
-
-    @extend_schema_field(RecapSerializer)
-    def get_recap(self, talk: Talk) -> dict[str, Any]:
-        return RecapSerializer(build_recap(talk), context=self.context).data
+    recap = RecapSerializer()
 
 
 class TalkHistoryItemSerializer(TalkSerializer):

@@ -1,20 +1,18 @@
+"""A turn as the app shows it.
+
+Nested serializers derive their input from the Turn in `get_attribute`. A SerializerMethodField
+would build a new serializer for every turn, which makes a long talk's recap slow.
+"""
+
 from typing import Any
 
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from lexicon import estimate_level
-from media_files.signing import build_signed_path
 from talks.corrections import find_changed_ranges
 from talks.level import calculate_displayed_change
 from talks.models import Turn, TurnKind
-from talks.phrase_audio import PHRASE_AUDIO_ROUTE
-from talks.serializers.fields import LevelField, RecordingUrlField, TokensField
-
-
-def build_phrase_url(serializer: serializers.Serializer, turn: Turn, phrase_index: int) -> str:
-    path = build_signed_path(PHRASE_AUDIO_ROUTE, [turn.id, phrase_index])
-    return serializer.context["request"].build_absolute_uri(path)
+from talks.serializers.fields import LevelField, PhraseUrlField, RecordingUrlField, TokensField
 
 
 class CharacterRangeSerializer(serializers.Serializer):
@@ -31,6 +29,17 @@ class CorrectionSerializer(serializers.Serializer):
     explanation = serializers.CharField()
     changedRanges = CharacterRangeSerializer(many=True, help_text="In the correction's `tokens`.")
     mistakeRanges = CharacterRangeSerializer(many=True, help_text="In the answer's `tokens`.")
+
+    def get_attribute(self, turn: Turn) -> dict[str, Any] | None:
+        if not turn.corrected_text:
+            return None
+        mistake_ranges, changed_ranges = find_changed_ranges(turn.transcript, turn.corrected_text)
+        return {
+            "text": turn.corrected_text,
+            "explanation": turn.explanation,
+            "changedRanges": changed_ranges if turn.is_mandarin else [],
+            "mistakeRanges": mistake_ranges if turn.is_mandarin else [],
+        }
 
 
 class EvidenceWordSerializer(serializers.Serializer):
@@ -53,6 +62,17 @@ class AnswerLevelSerializer(serializers.Serializer):
     words = EvidenceWordSerializer(many=True)
     grammarPatterns = EvidencePatternSerializer(many=True)
 
+    def get_attribute(self, turn: Turn) -> dict[str, Any] | None:
+        if turn.level_after is None:
+            return None
+        evidence = estimate_level(turn.transcript)
+        return {
+            "value": turn.level_after,
+            "change": calculate_displayed_change(before=turn.level_before, after=turn.level_after),
+            "words": evidence.words if evidence else [],
+            "grammarPatterns": evidence.grammar_patterns if evidence else [],
+        }
+
 
 class AnswerSerializer(serializers.Serializer):
     turnId = serializers.UUIDField(source="client_id")
@@ -63,47 +83,20 @@ class AnswerSerializer(serializers.Serializer):
     )
     translation = serializers.CharField(source="answer_translation")
     recordingUrl = RecordingUrlField(source="recording_key", help_text="The learner's own voice.")
-    audioUrl = serializers.SerializerMethodField(
-        "get_audio_url", help_text="The tutor saying the correct form."
+    audioUrl = PhraseUrlField(
+        source="correct_phrase", allow_null=True, help_text="The tutor saying the correct form."
     )
-    correction = serializers.SerializerMethodField()
-    level = serializers.SerializerMethodField()
+    correction = CorrectionSerializer(allow_null=True)
+    level = AnswerLevelSerializer(allow_null=True)
 
-    @extend_schema_field(serializers.URLField(allow_null=True))
-    def get_audio_url(self, turn: Turn) -> str | None:
-        return build_phrase_url(self, turn, 0) if turn.correct_form else None
-
-    @extend_schema_field(CorrectionSerializer(allow_null=True))
-    def get_correction(self, turn: Turn) -> dict[str, Any] | None:
-        if not turn.corrected_text:
-            return None
-        mistake_ranges, changed_ranges = find_changed_ranges(turn.transcript, turn.corrected_text)
-        correction = {
-            "text": turn.corrected_text,
-            "explanation": turn.explanation,
-            "changedRanges": changed_ranges if turn.is_mandarin else [],
-            "mistakeRanges": mistake_ranges if turn.is_mandarin else [],
-        }
-        return CorrectionSerializer(correction).data
-
-    @extend_schema_field(AnswerLevelSerializer(allow_null=True))
-    def get_level(self, turn: Turn) -> dict[str, Any] | None:
-        if turn.level_after is None:
-            return None
-        evidence = estimate_level(turn.transcript)
-        level = {
-            "value": turn.level_after,
-            "change": calculate_displayed_change(before=turn.level_before, after=turn.level_after),
-            "words": evidence.words if evidence else [],
-            "grammarPatterns": evidence.grammar_patterns if evidence else [],
-        }
-        return AnswerLevelSerializer(level).data
+    def get_attribute(self, turn: Turn) -> Turn | None:
+        return turn if turn.transcript else None
 
 
 class SuggestionSerializer(serializers.Serializer):
     tokens = TokensField(source="text")
     translation = serializers.CharField()
-    audioUrl = serializers.URLField()
+    audioUrl = PhraseUrlField(source="*")
 
 
 class SpokenReplySerializer(serializers.Serializer):
@@ -119,16 +112,8 @@ class SpokenReplySerializer(serializers.Serializer):
 
 class ReplySerializer(SpokenReplySerializer):
     translation = serializers.CharField(source="reply_translation")
-    suggestions = serializers.SerializerMethodField()
+    suggestions = SuggestionSerializer(source="suggested_phrases", many=True)
     isReported = serializers.BooleanField(source="report_reason")
-
-    @extend_schema_field(SuggestionSerializer(many=True))
-    def get_suggestions(self, turn: Turn) -> Any:
-        suggestions = [
-            {**suggestion, "audioUrl": build_phrase_url(self, turn, phrase_index)}
-            for phrase_index, suggestion in enumerate(turn.suggestions, start=1)
-        ]
-        return SuggestionSerializer(suggestions, many=True).data
 
 
 class TurnSerializer(serializers.Serializer):
@@ -137,9 +122,5 @@ class TurnSerializer(serializers.Serializer):
     id = serializers.UUIDField(source="client_id")
     kind = serializers.ChoiceField(TurnKind.choices)
     createdAt = serializers.DateTimeField(source="created_at")
-    answer = serializers.SerializerMethodField()
+    answer = AnswerSerializer(allow_null=True)
     reply = ReplySerializer(source="*")
-
-    @extend_schema_field(AnswerSerializer(allow_null=True))
-    def get_answer(self, turn: Turn) -> dict[str, Any] | None:
-        return AnswerSerializer(turn, context=self.context).data if turn.transcript else None
