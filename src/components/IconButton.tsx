@@ -22,6 +22,7 @@ export interface IconButtonProps {
   onPress: () => void;
   variant?: keyof typeof variants;
   size?: number;
+  iconSize?: number;
   isLoading?: boolean;
   isDisabled?: boolean;
   testID?: string;
@@ -33,6 +34,7 @@ export function IconButton({
   onPress,
   variant = 'surface',
   size = MINIMUM_TARGET_SIZE,
+  iconSize = Math.round(size * 0.45),
   isLoading = false,
   isDisabled = false,
   testID,
@@ -56,7 +58,7 @@ export function IconButton({
       {isLoading ? (
         <ActivityIndicator color={colors[iconColor]} aria-hidden />
       ) : (
-        <Icon name={icon} size={Math.round(size * 0.45)} color={iconColor} />
+        <Icon name={icon} size={iconSize} color={iconColor} />
       )}
     </Touchable>
   );

@@ -8,6 +8,28 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+interface RowLabelsProps {
+  label: string;
+  description?: string;
+  isDanger?: boolean;
+}
+
+function RowLabels({ label, description, isDanger = false }: RowLabelsProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.labels}>
+      <Text weight={500} color={isDanger ? 'danger' : 'text'}>
+        {label}
+      </Text>
+      {description && (
+        <Text variant="secondary" size={13} color="textSecondary">
+          {description}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 interface ListRowProps {
   label: string;
   icon?: IconName;
@@ -35,16 +57,7 @@ export function ListRow({
   return (
     <Container onPress={onPress} testID={testID} style={styles.row}>
       {icon && <IconTile icon={icon} accent={accent} />}
-      <View style={styles.labels}>
-        <Text weight={500} color={accent === 'danger' ? 'danger' : 'text'}>
-          {label}
-        </Text>
-        {description && (
-          <Text variant="secondary" size={13} color="textSecondary">
-            {description}
-          </Text>
-        )}
-      </View>
+      <RowLabels label={label} description={description} isDanger={accent === 'danger'} />
       {value && (
         <Text variant="label" color="primary" align="right" style={styles.value}>
           {value}
@@ -58,6 +71,7 @@ export function ListRow({
 
 interface ChoiceRowProps {
   label: string;
+  description?: string;
   detail?: string;
   isSelected: boolean;
   onPress: () => void;
@@ -66,7 +80,14 @@ interface ChoiceRowProps {
   testID?: string;
 }
 
-export function ChoiceRow({ label, detail, isSelected, role = 'radio', ...props }: ChoiceRowProps) {
+export function ChoiceRow({
+  label,
+  description,
+  detail,
+  isSelected,
+  role = 'radio',
+  ...props
+}: ChoiceRowProps) {
   const styles = useStyles();
   const shape = role === 'radio' ? 'circle' : 'square';
   return (
@@ -74,11 +95,9 @@ export function ChoiceRow({ label, detail, isSelected, role = 'radio', ...props 
       {...props}
       role={role}
       aria-checked={isSelected}
-      style={[styles.row, styles.choice, isSelected && styles.selected]}
+      style={[styles.row, styles.choice, isSelected && role === 'radio' && styles.selected]}
     >
-      <Text weight={500} style={styles.labels}>
-        {label}
-      </Text>
+      <RowLabels label={label} description={description} />
       {detail && (
         <Text variant="secondary" color="textSecondary" align="right" style={styles.value}>
           {detail}

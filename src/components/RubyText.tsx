@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { openMeaning } from '@/lib/navigation';
 import { groupForLineBreaks, type TextToken } from '@/lib/text-token';
 import { useColors, type ColorName } from '@/lib/theme';
 
@@ -26,10 +26,6 @@ interface RubyTextProps {
   pinyinColor?: ColorName;
   style?: StyleProp<ViewStyle>;
   testID?: string;
-}
-
-function openMeaning({ text, pinyin, wordId }: TextToken): void {
-  router.push({ pathname: '/meaning', params: { text, pinyin, ...(wordId && { wordId }) } });
 }
 
 /** A Chinese sentence with pinyin above each word. A word opens its meaning. */

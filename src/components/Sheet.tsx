@@ -15,18 +15,23 @@ interface SheetPanelProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
+  /** Stays below the scrolling content. */
+  footer?: ReactNode;
   testID?: string;
 }
 
 /** A bottom panel over a scrim. Use it directly as the screen of a transparent modal route. */
-export function SheetPanel({ title, onClose, children, testID }: SheetPanelProps) {
+export function SheetPanel({ title, onClose, children, footer, testID }: SheetPanelProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      <View testID={testID} style={styles.panel}>
+      <View
+        testID={testID}
+        style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
+      >
         <Row style={styles.header}>
           <Text variant="section" size={20} role="heading" style={styles.title}>
             {title}
@@ -39,14 +44,10 @@ export function SheetPanel({ title, onClose, children, testID }: SheetPanelProps
             testID="close-sheet"
           />
         </Row>
-        <ScrollView
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: Math.max(insets.bottom, spacing.lg) },
-          ]}
-        >
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
+        {footer && <View style={styles.content}>{footer}</View>}
       </View>
       <ToastHost />
     </View>
@@ -111,7 +112,7 @@ const useStyles = createStyles((colors) => ({
     borderTopRightRadius: radii.hero,
     backgroundColor: colors.surface,
   },
-  header: { padding: spacing.lg, paddingLeft: 20, paddingBottom: spacing.sm },
+  header: { padding: spacing.lg, paddingLeft: 20, paddingBottom: spacing.xs },
   title: { flex: 1 },
-  content: { gap: spacing.md, paddingHorizontal: 20, paddingTop: spacing.xs },
+  content: { gap: spacing.md, paddingHorizontal: 20, paddingVertical: spacing.sm },
 }));

@@ -12,6 +12,7 @@ export * from './IconButton';
 export * from './IconTile';
 export * from './LanguageChoices';
 export * from './LanguageRow';
+export * from './LeaveGuard';
 export * from './ListRow';
 export * from './Notice';
 export * from './PinyinText';

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import type { TextToken } from './text-token';
+
 export type PaywallReason = 'trial-used' | 'minutes-used' | 'lesson' | 'practice-test' | 'upgrade';
 
 /** Closes the current screen. A screen opened by a deep link has no history and goes to Home. */
@@ -19,6 +21,11 @@ export function openPaywall(reason: PaywallReason): void {
 
 export function openWord(wordId: string): void {
   router.push({ pathname: '/words/[wordId]', params: { wordId } });
+}
+
+/** Opens the sheet that explains a word of a sentence. */
+export function openMeaning({ text, pinyin, wordId }: TextToken): void {
+  router.push({ pathname: '/meaning', params: { text, pinyin, ...(wordId && { wordId }) } });
 }
 
 export function openList(listId: string): void {

@@ -21,6 +21,8 @@ interface HoldToRecordOptions {
 
 export interface HoldToRecord {
   isRecording: boolean;
+  /** True from a press until its clip has been delivered or discarded. */
+  isBusy: boolean;
   startRecording: () => void;
   sendRecording: () => void;
   cancelRecording: () => void;
@@ -37,6 +39,7 @@ export function useHoldToRecord({
   const { useRecorder, microphonePermission } = services;
   const recorder = useRecorder();
   const [isRecording, setIsRecording] = useState(false);
+  const [openPressCount, setOpenPressCount] = useState(0);
   /** Ends the current press; the argument says whether to send its clip. */
   const endPressRef = useRef<((shouldSend: boolean) => void) | null>(null);
   /** Presses run in turn, since a release can come before the recorder has started. */
@@ -65,6 +68,7 @@ export function useHoldToRecord({
     stopAudio(services);
     triggerHaptic('impact');
     setIsRecording(true);
+    setOpenPressCount((count) => count + 1);
     const pressEnd = new Promise<boolean>((resolve) => (endPressRef.current = resolve));
     queueRef.current = queueRef.current
       .then(() => recordPress(pressEnd))
@@ -72,7 +76,8 @@ export function useHoldToRecord({
         endPress(false);
         reportError(error);
         showToast(t('microphone.recordingFailed'), 'error');
-      });
+      })
+      .finally(() => setOpenPressCount((count) => count - 1));
   }
 
   function endPress(shouldSend: boolean): void {
@@ -97,6 +102,7 @@ export function useHoldToRecord({
 
   return {
     isRecording,
+    isBusy: openPressCount > 0,
     startRecording,
     sendRecording: () => endPress(true),
     cancelRecording: () => endPress(false),

@@ -7,11 +7,15 @@ import { useSettings } from '@/lib/settings';
 import { useColors, useScheme } from '@/lib/theme';
 import { useAccountEffects } from '@/modules/auth';
 import { FirstRunScreen } from '@/modules/onboarding';
+import { useSyncEffects } from '@/modules/sync';
+import { useUnfinishedTalkRecovery } from '@/modules/talk';
 
 function AppStack() {
   const colors = useColors();
   useAccountEffects();
+  useSyncEffects();
   useContentPreload();
+  useUnfinishedTalkRecovery();
 
   // Native modal presentation would cover the toast host, so these are cards that slide up.
   const interruptingOptions = { animation: 'slide_from_bottom' } as const;
