@@ -11,8 +11,10 @@ import { createFakeBilling } from '../billing/fake-billing';
 import { getDevServerUrl, type DevPlatform } from '../platform';
 import { browserAudioCache } from './audio-cache';
 import { exposeAutomation } from './automation';
+import { downloadCsvFile } from './download-file';
 import { browserMicrophonePermission, downloadClip } from './microphone';
 import { createBrowserPlayer } from './player';
+import { browserReminders } from './reminders';
 import { STORAGE_KEYS } from './storage-keys';
 
 /** Browser versions of the services whose native modules do not run in the preview. */
@@ -40,7 +42,9 @@ export function createBrowserPlatform(): DevPlatform {
       },
       player: createBrowserPlayer(),
       audioCache: browserAudioCache,
+      reminders: browserReminders,
       openSystemSettings: async () => showToast('On a phone, this opens the system settings.'),
+      shareCsvFile: downloadCsvFile,
       billing: createFakeBilling(),
     },
   };

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import type { TimeOfDay } from '@/lib/calendar-day';
 import type { Language } from '@/lib/i18n/languages';
 
 export type Appearance = 'system' | 'light' | 'dark';
@@ -15,6 +16,8 @@ export interface Settings {
   meaningLanguage: Language | null;
   appearance: Appearance;
   dailyNewWordCap: number;
+  isReminderOn: boolean;
+  reminderTime: TimeOfDay;
   isEnglishHelpOn: boolean;
   isPinyinShown: boolean;
   areSuggestionsShown: boolean;
@@ -28,6 +31,8 @@ export const DEFAULT_SETTINGS: Settings = {
   meaningLanguage: null,
   appearance: 'system',
   dailyNewWordCap: 20,
+  isReminderOn: false,
+  reminderTime: { hour: 19, minute: 0 },
   isEnglishHelpOn: false,
   isPinyinShown: true,
   areSuggestionsShown: true,

@@ -78,6 +78,14 @@ export function createTestServices() {
     useRecorder: () => recorder,
     player: { play: jest.fn(async () => undefined), stop: jest.fn() },
     audioCache: createTestAudioCache(),
+    shareCsvFile: jest.fn(async (_file) => undefined),
+    reminders: {
+      isPermitted: jest.fn(async () => true),
+      requestPermission: jest.fn(async () => true),
+      schedule: jest.fn(async () => undefined),
+      cancel: jest.fn(async () => undefined),
+      TimePicker: jest.fn(({ children }) => children),
+    },
     openSystemSettings: jest.fn(async () => undefined),
     billing: createFakeBilling(),
   };

@@ -34,3 +34,8 @@ export function useAddWords() {
     },
   });
 }
+
+/** Returns the number of words in study. Unlike `useCards`, it does not change on a grade. */
+export function useCardCount(): number {
+  return useStore(useRuntime().cards.store, (state) => state.cardsByWordId.size);
+}

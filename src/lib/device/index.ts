@@ -11,6 +11,8 @@ import { createConnectivity } from './connectivity';
 import { getContentUri } from './content-assets';
 import { createPlayer } from './player';
 import { microphonePermission, useExpoRecorder } from './recorder';
+import { shareCsvFile } from './share-file';
+import { deviceReminders } from './reminders';
 import { secureTokenStore } from './token-store';
 import { createTransport } from './transport';
 
@@ -29,7 +31,9 @@ export function createDeviceServices(baseUrl: string): PlatformServices {
     },
     player: createPlayer(),
     audioCache: createAudioCache(),
+    reminders: deviceReminders,
     openSystemSettings: openSettings,
+    shareCsvFile,
     billing: { getOffers: () => Promise.resolve([]) },
   };
 }

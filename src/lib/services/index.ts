@@ -1,3 +1,4 @@
 export type * from './billing';
 export * from './context';
+export type * from './reminders';
 export type * from './types';

@@ -1,4 +1,5 @@
 import type { Billing } from './billing';
+import type { Reminders } from './reminders';
 
 export interface Socket {
   close(): void;
@@ -82,6 +83,11 @@ export interface AudioCache {
   clear(): Promise<void>;
 }
 
+export interface CsvFile {
+  name: string;
+  text: string;
+}
+
 /** Everything that differs between a phone, the browser preview and tests. */
 export interface PlatformServices {
   transport: ApiTransport;
@@ -97,5 +103,8 @@ export interface PlatformServices {
   player: Player;
   audioCache: AudioCache;
   openSystemSettings: () => Promise<void>;
+  /** Opens the system's share sheet with `file`. */
+  shareCsvFile: (file: CsvFile) => Promise<void>;
+  reminders: Reminders;
   billing: Billing;
 }

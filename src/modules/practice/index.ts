@@ -1,7 +1,15 @@
+export { useReminderSchedule } from './data/use-reminder';
+export { useReviewCounts } from './data/use-review-logs';
 export { useIsAudioAvailable, useWordAutoplay } from './data/use-word-audio';
+export { DueCard } from './ui/DueCard';
 export { ExerciseSummary } from './ui/ExerciseSummary';
 export { FittedHanzi } from './ui/FittedHanzi';
+export { PracticeScreen } from './ui/PracticeScreen';
 export { AnswerFeedback } from './ui/quiz/AnswerFeedback';
 export { QuizOptions } from './ui/quiz/QuizOptions';
 export { QuizPrompt } from './ui/quiz/QuizPrompt';
+export { SessionScreen } from './ui/SessionScreen';
+export { DailyCapRow } from './ui/settings/DailyCapRow';
+export { ReminderRows } from './ui/settings/ReminderRows';
+export { useStreakStatistic } from './ui/use-streak-statistic';
 export { WordSummary } from './ui/WordSummary';

@@ -1,3 +1,4 @@
+export { calculateListProgress } from './logic/study-status';
 export { ExampleSentence } from './ui/ExampleSentence';
 export { AnimatedStroke } from './ui/strokes/AnimatedStroke';
 export { CharacterGrid } from './ui/strokes/CharacterGrid';

@@ -1,5 +1,6 @@
 import { Screen, TabHeader } from '@/components';
 import { useNow } from '@/lib/use-now';
+import { DueCard } from '@/modules/practice';
 
 import { getGreeting } from '../logic/greeting';
 import { SpokenLevelHero } from './SpokenLevelHero';
@@ -9,6 +10,7 @@ export function HomeScreen() {
   return (
     <Screen isTab testID="home-screen" header={<TabHeader title={greeting} />}>
       <SpokenLevelHero />
+      <DueCard />
     </Screen>
   );
 }

@@ -9,7 +9,9 @@ import {
   useSpokenWordIds,
   useUserId,
 } from '@/data/account';
+import { useCardCount } from '@/data/cards';
 import { useFormatters } from '@/lib/i18n';
+import { useStreakStatistic } from '@/modules/practice';
 
 function SpokenLevel({ level, weeklyChange }: { level: number; weeklyChange: number }) {
   const { t } = useTranslation();
@@ -57,14 +59,21 @@ export function SpokenLevelHero() {
   const profile = useProfile().data;
   const spokenWordCount = useSpokenWordIds().size;
   const openTalkLobby = useOpenTalkLobby();
+  const cardCount = useCardCount();
+  const streakStatistic = useStreakStatistic();
 
-  const statistics: Statistic[] = [
+  const guestStatistics: Statistic[] = [
+    { value: formatNumber(cardCount), label: t('progress.inStudy'), testID: 'words-in-study' },
+    streakStatistic,
+  ];
+  const accountStatistics: Statistic[] = [
     {
       value: profile ? formatNumber(getAvailableMinutes(profile)) : '–',
       label: t('home.minutesLeft'),
       testID: 'minutes-left',
     },
     { value: formatNumber(spokenWordCount), label: t('home.wordsSpoken'), testID: 'words-spoken' },
+    streakStatistic,
   ];
 
   return (
@@ -74,7 +83,7 @@ export function SpokenLevelHero() {
       ) : (
         <Invitation />
       )}
-      {isSignedIn && <StatTiles statistics={statistics} />}
+      <StatTiles statistics={isSignedIn ? accountStatistics : guestStatistics} />
       <Button
         variant="inverse"
         icon="mic"

@@ -1,9 +1,8 @@
+import { MILLISECONDS_PER_DAY } from '@/data/cards/due';
 import { Grade } from '@/data/cards/review-types';
 import type { CardState, ReviewCard } from '@/data/cards/types';
 
-export const MILLISECONDS_PER_DAY = 86_400_000;
-export const MINUTES_PER_DAY = 1440;
-
+const MINUTES_PER_DAY = 1440;
 const AGAIN_INTERVAL_DAYS = 10 / MINUTES_PER_DAY;
 /** The intervals of Good, indexed by `reps` before the review. */
 const INITIAL_INTERVALS_DAYS = [1, 3];

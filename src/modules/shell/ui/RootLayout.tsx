@@ -7,6 +7,7 @@ import { useSettings } from '@/lib/settings';
 import { useColors, useScheme } from '@/lib/theme';
 import { useAccountEffects } from '@/modules/auth';
 import { FirstRunScreen } from '@/modules/onboarding';
+import { useReminderSchedule } from '@/modules/practice';
 import { useSyncEffects } from '@/modules/sync';
 import { useUnfinishedTalkRecovery } from '@/modules/talk';
 
@@ -15,6 +16,7 @@ function AppStack() {
   useAccountEffects();
   useSyncEffects();
   useContentPreload();
+  useReminderSchedule();
   useUnfinishedTalkRecovery();
 
   // Native modal presentation would cover the toast host, so these are cards that slide up.

@@ -1,0 +1,53 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+
+import { useOwnerId } from '@/data/cards';
+import { countReviews } from '@/data/cards/reviews';
+import { useRuntime } from '@/data/runtime-context';
+import { useProgressQueryKey } from '@/data/sync';
+import { getCalendarDay, type TimeRange } from '@/lib/calendar-day';
+import type { SqlExecutor } from '@/lib/database/database';
+import { useNow } from '@/lib/use-now';
+
+import { countStreakDays } from './streak';
+import { useFocusedCards } from './use-focused-cards';
+
+/** Reads the current owner's logs, and reads them again after a sync or a grade. */
+function useLogQuery<Data>(
+  key: string,
+  read: (executor: SqlExecutor, ownerId: string) => Promise<Data>,
+): Data | undefined {
+  const { database } = useRuntime();
+  const ownerId = useOwnerId();
+  const cards = useFocusedCards();
+  const previousCards = useRef(cards);
+
+  const { data, refetch } = useQuery({
+    queryKey: useProgressQueryKey('review-logs', key),
+    queryFn: () => read(database, ownerId),
+    staleTime: 0,
+  });
+
+  useEffect(() => {
+    if (previousCards.current === cards) return;
+    previousCards.current = cards;
+    void refetch();
+  }, [cards, refetch]);
+
+  return data;
+}
+
+/** Returns the number of consecutive days with a review, or undefined while it is read. */
+export function useStreak(): number | undefined {
+  const today = getCalendarDay(useNow());
+  return useLogQuery(`streak-${today.start}`, (executor, ownerId) =>
+    countStreakDays(executor, ownerId, today.start),
+  );
+}
+
+/** Returns the number of reviews on each of `days`, or undefined while they are read. */
+export function useReviewCounts(days: readonly TimeRange[]): number[] | undefined {
+  return useLogQuery(JSON.stringify(days), (executor, ownerId) =>
+    countReviews(executor, ownerId, days),
+  );
+}
