@@ -4,9 +4,10 @@ import type { ApiTransport, SocketListeners } from '@/lib/services/types';
 
 import type { Handlers, ReceivedRequest } from './handlers';
 import { accountHandlers } from './routes/account';
+import { syncHandlers } from './routes/sync';
 import { talkHandlers } from './routes/talks';
 
-const DEFAULT_HANDLERS: Handlers = { ...accountHandlers, ...talkHandlers };
+const DEFAULT_HANDLERS: Handlers = { ...accountHandlers, ...syncHandlers, ...talkHandlers };
 
 export interface InMemoryApi extends ApiTransport {
   /** Every request so far, oldest first. */

@@ -4,9 +4,10 @@ import type { Session } from '@/data/account/session';
 import type { CardStore } from '@/data/cards/card-store';
 import { GUEST_OWNER_ID } from '@/data/cards/types';
 import { getResponseData, type ApiClient } from '@/lib/api/client';
-import { hasErrorCode } from '@/lib/api/errors';
+import { ApiError, hasErrorCode } from '@/lib/api/errors';
 import type { Database } from '@/lib/database';
 
+import { deleteMarkedAccounts, requestDeletion } from './account-deletion';
 import { adoptResetEpoch, claimGuestRows, deleteProgress } from './owner-rows';
 import { fetchResetEpoch, runSync, type RunOptions } from './sync-run';
 
@@ -32,6 +33,8 @@ export interface SyncEngine {
   pause: () => () => void;
   /** Deletes the owner's progress. For an account it needs the server, and reaches every device. */
   resetProgress: () => Promise<void>;
+  /** Deletes the account on the server, signs out, and clears its rows from this device. */
+  deleteAccount: () => Promise<void>;
 }
 
 interface SyncEngineOptions {
@@ -119,10 +122,10 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       store.setState({ error: null });
       // The database runs these in order, and nothing can be written between them.
       await Promise.all([
-        userId !== null &&
-          database.runTransaction((transaction) =>
-            claimGuestRows(transaction, userId, cards.clock.createStamp()),
-          ),
+        database.runTransaction(async (transaction) => {
+          await deleteMarkedAccounts(transaction, userId);
+          if (userId !== null) await claimGuestRows(transaction, userId, cards.clock.createStamp());
+        }),
         cards.loadOwner(userId ?? GUEST_OWNER_ID),
       ]);
       publishChange();
@@ -134,6 +137,14 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
         pauseCount -= 1;
         if (pauseCount === 0) requestSync();
       };
+    },
+    deleteAccount() {
+      const userId = getUserId();
+      return enqueue(async () => {
+        if (userId === null) throw new ApiError('not_authenticated');
+        await requestDeletion(database, createAccountApi(userId), userId);
+        if (getUserId() === userId) await session.signOut();
+      });
     },
     resetProgress() {
       const userId = getUserId();

@@ -2,6 +2,7 @@ import type { CardStore } from '@/data/cards/card-store';
 import { getResponseData, type ApiClient } from '@/lib/api/client';
 import { readOwnerValue, writeOwnerValue, type Database, type SqlExecutor } from '@/lib/database';
 
+import { clearDeletionMarker } from './account-deletion';
 import { calibrateClock } from './clock-offset';
 import { adoptResetEpoch } from './owner-rows';
 import { SYNC_STEPS } from './steps';
@@ -39,6 +40,7 @@ export async function fetchResetEpoch(options: RunOptions): Promise<number> {
 
   const hasChangedCards = await database.runTransaction(
     guardWork(assertActive, async (transaction) => {
+      await clearDeletionMarker(transaction, userId);
       const isRestamped = await calibrateClock(transaction, clock, sample);
       const mergeId = clock.createStamp();
       return (await adoptResetEpoch(transaction, { userId, resetEpoch, mergeId })) || isRestamped;

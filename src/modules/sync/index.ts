@@ -1,0 +1,3 @@
+export { useSyncEffects } from './data/use-sync-effects';
+export { useSyncSummary } from './data/use-sync-summary';
+export { SyncRow } from './ui/SyncRow';
