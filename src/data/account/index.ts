@@ -1,2 +1,3 @@
 export * from './hooks';
 export * from './talk-access';
+export * from './tier';

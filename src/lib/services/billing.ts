@@ -1,9 +1,12 @@
 export type PaidTier = 'plus' | 'ultimate';
 export type BillingPeriod = 'monthly' | 'yearly';
 
-export interface Offer {
+export interface Plan {
   tier: PaidTier;
   period: BillingPeriod;
+}
+
+export interface Offer extends Plan {
   /** The price as the store formats it. */
   displayPrice: string;
   price: number;
