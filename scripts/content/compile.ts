@@ -1,6 +1,7 @@
 import type { Catalog } from '@/data/dictionary/types';
 
 import { buildExampleFiles, readExamples } from './examples';
+import { buildHanVietFiles } from './han-viet';
 import { readLists } from './lists';
 import type { ContentFiles } from './output';
 import { readScenarios } from './scenarios';
@@ -26,6 +27,7 @@ export function compileContent(contentDirectory: string): CompiledContent {
     catalog: { lists: lists.map(({ list }) => list), scenarios: readScenarios(source) },
     files: {
       ...buildWordFiles(words),
+      ...buildHanVietFiles(words),
       ...buildExampleFiles(examples, words),
       ...buildStrokeFiles(readStrokes(source, words)),
       lists: Object.fromEntries(lists.map(({ list, wordIds }) => [list.id, wordIds])),

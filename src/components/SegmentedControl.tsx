@@ -9,12 +9,14 @@ interface SegmentedControlProps<Value extends string> {
   segments: readonly { value: Value; label: string }[];
   selectedValue: Value;
   onChange: (value: Value) => void;
+  labelSize?: number;
 }
 
 export function SegmentedControl<Value extends string>({
   segments,
   selectedValue,
   onChange,
+  labelSize = 13,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   return (
@@ -33,7 +35,7 @@ export function SegmentedControl<Value extends string>({
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
                 variant="label"
-                size={13}
+                size={labelSize}
                 align="center"
                 color={isSelected ? 'text' : 'textSecondary'}
               >

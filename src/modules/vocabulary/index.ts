@@ -1,7 +1,14 @@
 export { calculateListProgress } from './logic/study-status';
 export { ExampleSentence } from './ui/ExampleSentence';
+export { ListShortcuts } from './ui/lists/ListShortcuts';
+export { ListsScreen } from './ui/lists/ListsScreen';
+export { OfflineAudioScreen } from './ui/OfflineAudioScreen';
+export { SearchScreen } from './ui/search/SearchScreen';
 export { AnimatedStroke } from './ui/strokes/AnimatedStroke';
 export { CharacterGrid } from './ui/strokes/CharacterGrid';
 export { StrokeOrder } from './ui/strokes/StrokeOrder';
 export { StrokeShapes } from './ui/strokes/StrokeShapes';
+export { WordListScreen } from './ui/word-list/WordListScreen';
+export { MeaningScreen } from './ui/word/MeaningScreen';
+export { WordScreen } from './ui/word/WordScreen';
 export { WordRow } from './ui/WordRow';

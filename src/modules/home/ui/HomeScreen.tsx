@@ -1,6 +1,7 @@
 import { Screen, TabHeader } from '@/components';
 import { useNow } from '@/lib/use-now';
 import { DueCard } from '@/modules/practice';
+import { ListShortcuts } from '@/modules/vocabulary';
 
 import { getGreeting } from '../logic/greeting';
 import { SpokenLevelHero } from './SpokenLevelHero';
@@ -11,6 +12,7 @@ export function HomeScreen() {
     <Screen isTab testID="home-screen" header={<TabHeader title={greeting} />}>
       <SpokenLevelHero />
       <DueCard />
+      <ListShortcuts />
     </Screen>
   );
 }

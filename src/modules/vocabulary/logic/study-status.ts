@@ -1,3 +1,4 @@
+import { createDuePredicate } from '@/data/cards/due';
 import type { ReviewCard } from '@/data/cards/types';
 
 /** `new` is a word that is not in study, and `queued` one that is in study but never reviewed. */
@@ -16,12 +17,12 @@ const FILTERS_BY_STATE = {
 } as const satisfies Record<ReviewCard['state'], WordFilter>;
 
 export function getStudyStatus(
-  card: Pick<ReviewCard, 'state' | 'dueAt'> | undefined,
+  card: ReviewCard | undefined,
   now: number,
 ): StudyStatus {
   if (!card) return 'new';
   if (card.state === 'new') return 'queued';
-  return card.dueAt <= now ? 'due' : FILTERS_BY_STATE[card.state];
+  return createDuePredicate(now)(card) ? 'due' : FILTERS_BY_STATE[card.state];
 }
 
 export function filterWordIds(

@@ -1,0 +1,1 @@
+export { MeaningScreen as default } from '@/modules/vocabulary';

@@ -1,0 +1,1 @@
+export { OfflineAudioScreen as default } from '@/modules/vocabulary';

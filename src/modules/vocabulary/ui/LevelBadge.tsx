@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components';
+import type { Word } from '@/data/dictionary';
+
+export function formatLevelName(level: string): string {
+  return level.replace('-', '–');
+}
+
+/** Shows the word's level in HSK 3.0, or else in HSK 2.0. */
+export function LevelBadge({ word }: { word: Word }) {
+  const { t } = useTranslation();
+  const level = formatLevelName(word.hsk3Level ?? word.hsk2Level ?? '');
+  return <Badge label={t('common.hskLevel', { level })} />;
+}
