@@ -2,6 +2,7 @@ import type { Catalog } from '@/data/dictionary/types';
 
 import { buildExampleFiles, readExamples } from './examples';
 import { buildHanVietFiles } from './han-viet';
+import { buildLessonFiles, readLessons } from './lessons';
 import { readLists } from './lists';
 import type { ContentFiles } from './output';
 import { readScenarios } from './scenarios';
@@ -29,6 +30,7 @@ export function compileContent(contentDirectory: string): CompiledContent {
       ...buildWordFiles(words),
       ...buildHanVietFiles(words),
       ...buildExampleFiles(examples, words),
+      ...buildLessonFiles(readLessons(source, words), words),
       ...buildStrokeFiles(readStrokes(source, words)),
       lists: Object.fromEntries(lists.map(({ list, wordIds }) => [list.id, wordIds])),
     },

@@ -19,6 +19,11 @@ const exampleSchema = z.object({
 
 export type ExampleRow = Located<z.infer<typeof exampleSchema>>;
 
+interface Sentence {
+  hanzi: string;
+  pinyin: string;
+}
+
 interface Segment {
   text: string;
   pinyin: string;
@@ -26,7 +31,7 @@ interface Segment {
 }
 
 /** Cuts the sentence into the words that its pinyin marks with spaces, and punctuation. */
-function splitSentence(example: ExampleRow, syllables: AlignedSyllable[]): Segment[] {
+function splitSentence(example: Sentence, syllables: AlignedSyllable[]): Segment[] {
   const pinyinWords = example.pinyin.split(' ');
   const remainingSyllables = [...syllables];
   const segments: Segment[] = [];
@@ -80,21 +85,28 @@ export function readExamples(source: ContentSource, words: WordRow[]): ExampleRo
   return examples;
 }
 
-export function buildExampleFiles(examples: ExampleRow[], words: WordRow[]): ContentFiles {
+/** Returns a function that splits a sentence into tokens. Homographs resolve to `ownWordId`. */
+export function createTokenizer(words: WordRow[]) {
   const wordsByText = new Map<string, WordRow[]>();
   for (const word of words) {
     wordsByText.set(word.simplified, [...(wordsByText.get(word.simplified) ?? []), word]);
   }
 
-  const records = examples.map((example): ExampleRecord => {
-    const segments = splitSentence(example, alignPinyin(example.hanzi, example.pinyin) ?? []);
-    const tokens = segments.map((segment): TextToken => ({
+  return (sentence: Sentence, ownWordId = ''): TextToken[] =>
+    splitSentence(sentence, alignPinyin(sentence.hanzi, sentence.pinyin) ?? []).map((segment) => ({
       text: segment.text,
       pinyin: segment.pinyin,
-      wordId: selectWordId(segment, wordsByText.get(segment.text) ?? [], example.word_id),
+      wordId: selectWordId(segment, wordsByText.get(segment.text) ?? [], ownWordId),
     }));
-    return { id: example.example_id, wordId: example.word_id, tokens };
-  });
+}
+
+export function buildExampleFiles(examples: ExampleRow[], words: WordRow[]): ContentFiles {
+  const tokenizeSentence = createTokenizer(words);
+  const records = examples.map((example): ExampleRecord => ({
+    id: example.example_id,
+    wordId: example.word_id,
+    tokens: tokenizeSentence(example, example.word_id),
+  }));
 
   const files: ContentFiles = { examples: records };
   for (const language of LANGUAGES) {
