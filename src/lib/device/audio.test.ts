@@ -1,0 +1,117 @@
+import { renderHook } from '@testing-library/react-native';
+import { createAudioPlayer, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+
+import { createPlayer } from './player';
+import { useExpoRecorder } from './recorder';
+
+jest.mock('expo-audio', () => ({
+  RecordingPresets: { HIGH_QUALITY: { extension: '.m4a' } },
+  createAudioPlayer: jest.fn(),
+  useAudioRecorder: jest.fn(),
+  // On iOS, allowing recording throws unless the same call also plays in silent mode.
+  setAudioModeAsync: jest.fn(async (mode) => {
+    if (mode.allowsRecording && !mode.playsInSilentMode) throw new Error('impossible audio mode');
+  }),
+}));
+
+function getAudioMode() {
+  return jest.mocked(setAudioModeAsync).mock.lastCall[0];
+}
+
+describe('the recorder', () => {
+  function createRecorder({ hasError = false } = {}) {
+    const nativeRecorder = {
+      uri: 'file:///clip.m4a',
+      prepareToRecordAsync: jest.fn(),
+      record: jest.fn(),
+      stop: jest.fn(),
+      getStatus: () => ({ metering: -160 }),
+    };
+    if (hasError) nativeRecorder.stop.mockRejectedValue(new Error('stop failed'));
+    jest.mocked(useAudioRecorder).mockReturnValue(nativeRecorder);
+    const { result } = renderHook(() => useExpoRecorder(async (uri) => ({ uri })));
+    return { recorder: result.current, nativeRecorder };
+  }
+
+  test('prepares a new mono M4A file for each press', async () => {
+    const { recorder, nativeRecorder } = createRecorder();
+
+    await recorder.start();
+
+    expect(nativeRecorder.prepareToRecordAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ extension: '.m4a', numberOfChannels: 1, isMeteringEnabled: true }),
+    );
+  });
+
+  test('restores loudspeaker playback after stopping', async () => {
+    const { recorder } = createRecorder();
+    await recorder.start();
+
+    await recorder.stop();
+
+    expect(getAudioMode()).toMatchObject({ allowsRecording: false, playsInSilentMode: true });
+  });
+
+  test('restores loudspeaker playback when stopping fails', async () => {
+    const { recorder } = createRecorder({ hasError: true });
+    await recorder.start();
+
+    await expect(recorder.stop()).rejects.toThrow();
+
+    expect(getAudioMode().allowsRecording).toBe(false);
+  });
+
+  test('reports silence as level 0', () => {
+    expect(createRecorder().recorder.getInputLevel()).toBe(0);
+  });
+});
+
+describe('the player', () => {
+  async function startPlayback(player = createPlayer()) {
+    const nativePlayer = {
+      addListener: jest.fn(),
+      setPlaybackRate: jest.fn(),
+      play: jest.fn(),
+      pause: jest.fn(),
+      remove: jest.fn(),
+    };
+    jest.mocked(createAudioPlayer).mockReturnValueOnce(nativePlayer);
+    const playback = player.play('file:///word.m4a', 1);
+    await new Promise(setImmediate);
+    const sendStatus = nativePlayer.addListener.mock.lastCall[1];
+    return { player, nativePlayer, playback, sendStatus };
+  }
+
+  test('plays with the silent switch on', async () => {
+    const { player } = await startPlayback();
+    player.stop();
+
+    expect(getAudioMode().playsInSilentMode).toBe(true);
+  });
+
+  test('releases the native player when the audio ends', async () => {
+    const { nativePlayer, playback, sendStatus } = await startPlayback();
+
+    sendStatus({ isLoaded: true, didJustFinish: true });
+    await playback;
+
+    expect(nativePlayer.remove).toHaveBeenCalled();
+  });
+
+  test('rejects when the audio cannot be played', async () => {
+    const { playback, sendStatus } = await startPlayback();
+
+    sendStatus({ error: 'unsupported format' });
+
+    await expect(playback).rejects.toThrow('audio playback failed');
+  });
+
+  test('new audio stops the current audio', async () => {
+    const first = await startPlayback();
+
+    await startPlayback(first.player);
+    first.player.stop();
+
+    expect(first.nativePlayer.pause).toHaveBeenCalled();
+  });
+});

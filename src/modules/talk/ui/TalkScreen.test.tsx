@@ -1,0 +1,412 @@
+import { createErrorResponse } from '@dev/api/in-memory-api';
+import { SAMPLE_PROFILE, SAMPLE_TOKENS } from '@dev/api/routes/account';
+import { ACTIVE_TALK, ENDED_TALK, SAMPLE_TURN, TALK_SUMMARY } from '@dev/api/routes/talks';
+import { advanceTime, renderApp } from '@tests/support/render-app';
+import { createTestServices } from '@tests/support/test-services';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+const TURNS_ROUTE = 'POST /talks/{id}/turns';
+const END_ROUTE = 'POST /talks/{id}/end';
+const mockTurnId = 'answer-turn';
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.fn(() => mockTurnId) }));
+
+async function openTalk(options = {}) {
+  const app = await renderApp({ url: `/talks/${ACTIVE_TALK.id}`, isSignedIn: true, ...options });
+  await advanceTime(10);
+  return app;
+}
+
+function fireMicrophoneEvent(eventName, pageY = 700) {
+  act(() => screen.getByTestId('microphone-button').props[eventName]({ nativeEvent: { pageY } }));
+}
+
+async function holdMicrophone({ durationMs = 1000, releaseY = 700 } = {}) {
+  fireMicrophoneEvent('onResponderGrant');
+  await advanceTime(durationMs);
+  fireMicrophoneEvent('onResponderRelease', releaseY);
+  await advanceTime(10);
+}
+
+async function press(testId) {
+  fireEvent.press(screen.getAllByTestId(testId).at(-1));
+  await advanceTime(10);
+}
+
+function countRequests(api, route) {
+  return api.requests.filter((request) => request.route === route).length;
+}
+
+/** Holds each upload until `finishUpload` is called. */
+function createSlowUpload() {
+  const upload = { finishUpload: () => {} };
+  const handlers = {
+    [TURNS_ROUTE]: () =>
+      new Promise((resolve) => {
+        upload.finishUpload = () =>
+          resolve({ outcome: 'answered', turn: SAMPLE_TURN, talk: TALK_SUMMARY });
+      }),
+  };
+  return { upload, handlers };
+}
+
+function sendReplyEvent(api) {
+  const { tokens, englishText, audioUrl } = SAMPLE_TURN.reply;
+  act(() => {
+    api.sendEvent({ type: 'reply', turnId: mockTurnId, reply: { tokens, englishText, audioUrl } });
+  });
+}
+
+function getTalkHandlers(secondsRemaining) {
+  const deadline = Date.now() + secondsRemaining * 1000;
+  const getSecondsRemaining = () => Math.max(0, Math.ceil((deadline - Date.now()) / 1000));
+  return {
+    'GET /talks/{id}': () => ({ ...ACTIVE_TALK, secondsRemaining }),
+    'POST /talks/{id}/heartbeat': () => ({
+      ...TALK_SUMMARY,
+      secondsRemaining: getSecondsRemaining(),
+    }),
+    [TURNS_ROUTE]: () => ({
+      outcome: 'answered',
+      turn: SAMPLE_TURN,
+      talk: { ...TALK_SUMMARY, secondsRemaining: getSecondsRemaining() },
+    }),
+  };
+}
+
+describe('speaking', () => {
+  test('the opening line plays at once', async () => {
+    const { services } = await openTalk();
+
+    expect(services.player.play).toHaveBeenCalledWith(ACTIVE_TALK.turns[0].reply.audioUrl, 1);
+  });
+
+  test('a mistake gets its correction and explanation', async () => {
+    await openTalk();
+
+    await holdMicrophone();
+
+    expect(screen.getByText('Use 两 before a measure word.')).toBeOnTheScreen();
+  });
+
+  test('a correct answer gets no correction', async () => {
+    const turn = { ...SAMPLE_TURN, answer: { ...SAMPLE_TURN.answer, correction: null } };
+    await openTalk({
+      handlers: { [TURNS_ROUTE]: () => ({ outcome: 'answered', turn, talk: TALK_SUMMARY }) },
+    });
+
+    await holdMicrophone();
+
+    expect(screen.getByTestId('learner-bubble')).toBeOnTheScreen();
+    expect(screen.queryByTestId('correction-bubble')).toBeNull();
+  });
+
+  test('a tap of 0.1 seconds uploads nothing and explains holding', async () => {
+    const { api } = await openTalk();
+
+    await holdMicrophone({ durationMs: 100 });
+
+    expect(countRequests(api, TURNS_ROUTE)).toBe(0);
+    expect(screen.getByText('Keep holding the button while you speak.')).toBeOnTheScreen();
+  });
+
+  test('a release before the recorder has started still stops it', async () => {
+    const services = createTestServices();
+    services.recorder.start.mockImplementation(() => new Promise((done) => setTimeout(done, 500)));
+    await openTalk({ services });
+
+    await holdMicrophone({ durationMs: 100 });
+    await advanceTime(500);
+
+    expect(services.recorder.stop).toHaveBeenCalledTimes(1);
+  });
+
+  test('sliding up discards the recording', async () => {
+    const { api } = await openTalk();
+
+    await holdMicrophone({ releaseY: 550 });
+
+    expect(countRequests(api, TURNS_ROUTE)).toBe(0);
+  });
+
+  test('a recording is sent before it reaches 60 seconds', async () => {
+    const { api } = await openTalk();
+
+    fireMicrophoneEvent('onResponderGrant');
+    await advanceTime(59_500);
+
+    expect(countRequests(api, TURNS_ROUTE)).toBe(1);
+  });
+
+  test('a screen reader starts and stops a recording with two taps', async () => {
+    const { api } = await openTalk();
+
+    fireMicrophoneEvent('onAccessibilityTap');
+    await advanceTime(1000);
+    fireMicrophoneEvent('onAccessibilityTap');
+    await advanceTime(10);
+
+    expect(countRequests(api, TURNS_ROUTE)).toBe(1);
+  });
+
+  test('pressing the button interrupts the tutor', async () => {
+    const { services } = await openTalk();
+    services.player.stop.mockClear();
+
+    fireMicrophoneEvent('onResponderGrant');
+
+    expect(services.player.stop).toHaveBeenCalled();
+  });
+
+  test('silence asks the learner to try again', async () => {
+    await openTalk({
+      handlers: { [TURNS_ROUTE]: () => ({ outcome: 'silent', turn: null, talk: TALK_SUMMARY }) },
+    });
+
+    await holdMicrophone();
+
+    expect(screen.getByText(/didn’t hear anything/)).toBeOnTheScreen();
+  });
+});
+
+describe('the socket', () => {
+  test('a reply plays before the upload has finished', async () => {
+    const { handlers } = createSlowUpload();
+    const { api, services } = await openTalk({ handlers });
+    await holdMicrophone();
+
+    sendReplyEvent(api);
+
+    expect(services.player.play).toHaveBeenLastCalledWith(SAMPLE_TURN.reply.audioUrl, 1);
+  });
+
+  test('a reply that came by socket is not played again with the response', async () => {
+    const { upload, handlers } = createSlowUpload();
+    const { api, services } = await openTalk({ handlers });
+    await holdMicrophone();
+    sendReplyEvent(api);
+    services.player.play.mockClear();
+
+    upload.finishUpload();
+    await advanceTime(10);
+
+    expect(screen.getByTestId('correction-bubble')).toBeOnTheScreen();
+    expect(services.player.play).not.toHaveBeenCalled();
+  });
+
+  test('an answer during a running assessment waits for that turn', async () => {
+    const { upload, handlers } = createSlowUpload();
+    const { api } = await openTalk({ handlers });
+    await holdMicrophone();
+    sendReplyEvent(api);
+    jest.requireMock('expo-crypto').randomUUID.mockReturnValueOnce('second-turn');
+
+    await holdMicrophone();
+    expect(countRequests(api, TURNS_ROUTE)).toBe(1);
+
+    upload.finishUpload();
+    await advanceTime(10);
+    expect(countRequests(api, TURNS_ROUTE)).toBe(2);
+  });
+});
+
+describe('failed turns', () => {
+  const failTurn = () =>
+    createErrorResponse(503, { code: 'tutor_unavailable', secondsRemaining: 600 });
+
+  test('the countdown gets the seconds of a failed turn back', async () => {
+    await openTalk({ handlers: { [TURNS_ROUTE]: failTurn } });
+
+    await holdMicrophone({ durationMs: 4000 });
+
+    expect(screen.getByText('Tutor didn’t answer, try again')).toBeOnTheScreen();
+    expect(screen.getByTestId('talk-countdown')).toHaveTextContent('10:00 left');
+  });
+
+  test('the app does not retry a failed turn by itself', async () => {
+    const { api } = await openTalk({ handlers: { [TURNS_ROUTE]: failTurn } });
+
+    await holdMicrophone();
+    await advanceTime(15_000);
+
+    expect(countRequests(api, TURNS_ROUTE)).toBe(1);
+  });
+
+  test('the third failure in a row offers to end the talk', async () => {
+    await openTalk({ handlers: { [TURNS_ROUTE]: failTurn } });
+    await holdMicrophone();
+    await press('resend-turn');
+    expect(screen.queryByTestId('repeated-failure')).toBeNull();
+
+    await press('resend-turn');
+
+    expect(screen.getByTestId('repeated-failure')).toBeOnTheScreen();
+  });
+});
+
+describe('time and ending', () => {
+  test('a heartbeat is sent every 5 seconds', async () => {
+    const { api } = await openTalk();
+    const initialCount = countRequests(api, 'POST /talks/{id}/heartbeat');
+
+    await advanceTime(15_000);
+
+    expect(countRequests(api, 'POST /talks/{id}/heartbeat')).toBe(initialCount + 3);
+  });
+
+  test('the warning appears when 60 seconds remain', async () => {
+    await openTalk({ handlers: getTalkHandlers(63) });
+    expect(screen.queryByTestId('time-warning')).toBeNull();
+
+    await advanceTime(4500);
+
+    expect(screen.getByTestId('time-warning')).toBeOnTheScreen();
+  });
+
+  test('an answer being recorded at zero is sent before the talk ends', async () => {
+    const { api } = await openTalk({ handlers: getTalkHandlers(4) });
+
+    fireMicrophoneEvent('onResponderGrant');
+    for (let second = 0; second < 6; second += 1) await advanceTime(1000);
+
+    const routes = api.requests.map(({ route }) => route);
+    expect(routes.filter((route) => [TURNS_ROUTE, END_ROUTE].includes(route))).toEqual([
+      TURNS_ROUTE,
+      END_ROUTE,
+    ]);
+  });
+
+  test('going back asks first', async () => {
+    const { api } = await renderApp({ isSignedIn: true });
+    act(() => router.push(`/talks/${ACTIVE_TALK.id}`));
+    await advanceTime(10);
+
+    act(() => router.back());
+
+    expect(screen.getByText('End this talk?')).toBeOnTheScreen();
+    expect(countRequests(api, END_ROUTE)).toBe(0);
+  });
+
+  test('the recap of a talk that was killed opens at the next launch', async () => {
+    const { services, view } = await openTalk();
+    view.unmount();
+
+    await renderApp({ services, handlers: { 'GET /talks/{id}': () => ENDED_TALK } });
+    await advanceTime(10);
+
+    expect(screen.getByTestId('recap-screen')).toBeOnTheScreen();
+  });
+
+  test('a recap that was seen does not open again at the next launch', async () => {
+    const { services, view } = await openTalk();
+    await press('end-talk');
+    await press('confirm');
+    view.unmount();
+
+    await renderApp({ services });
+    await advanceTime(10);
+
+    expect(screen).toHavePathname('/');
+  });
+});
+
+describe('the recap', () => {
+  const handlers = { 'GET /talks/{id}': () => ENDED_TALK };
+
+  test('shows the level at the start and at the end', async () => {
+    await openTalk({ handlers });
+
+    expect(screen.getByTestId('recap-level')).toHaveTextContent('2.0 → 2.3');
+  });
+
+  test('adds only the chosen words to study', async () => {
+    const { runtime } = await openTalk({ handlers });
+    await advanceTime(1000);
+    await press('add-recap-words');
+
+    await press('recap-word-wo3');
+    await press('add-chosen-words');
+
+    expect([...runtime.cards.store.getState().cardsByWordId.keys()]).toEqual([
+      'yao4',
+      'liang3',
+      'wan3',
+      'mi3fan4',
+    ]);
+  });
+
+  test('a phrase opens the evidence for its level', async () => {
+    await openTalk({ handlers });
+
+    await press('phrase-level');
+
+    expect(screen.getByTestId('level-evidence')).toHaveTextContent(/碗wǎnHSK 3/);
+  });
+});
+
+describe('the lobby', () => {
+  const settings = { recordingNoticeUserIds: [SAMPLE_TOKENS.userId] };
+
+  test('tells the learner about recordings before the first talk starts', async () => {
+    const { api } = await openTalk({ url: '/talk' });
+
+    await press('start-talk');
+
+    expect(screen.getByText(/We keep your recordings/)).toBeOnTheScreen();
+    expect(countRequests(api, 'POST /talks')).toBe(0);
+  });
+
+  test('sends the target words with the start', async () => {
+    const { api } = await openTalk({
+      url: '/talk',
+      settings,
+      prepare: (runtime) => runtime.cards.addWords(['cha2']),
+    });
+
+    await press('start-talk');
+
+    const { body } = api.requests.find(({ route }) => route === 'POST /talks');
+    expect(body.targetWordIds).toEqual(['cha2']);
+  });
+
+  test('cannot start a talk offline', async () => {
+    const { services } = await openTalk({ url: '/talk' });
+
+    act(() => services.connectivity.setIsOnline(false));
+
+    expect(screen.getByTestId('start-talk')).toBeDisabled();
+  });
+
+  test('shows the reset date to Ultimate with no minutes', async () => {
+    const entitlement = {
+      ...SAMPLE_PROFILE.entitlement,
+      tier: 'ultimate',
+      resetsAt: '2027-02-28T12:00:00Z',
+    };
+    await openTalk({
+      url: '/talk',
+      handlers: { 'GET /me': () => ({ ...SAMPLE_PROFILE, entitlement, nextTalk: null }) },
+    });
+
+    expect(screen.getByText(/They reset on Feb 28, 2027/)).toBeOnTheScreen();
+    expect(screen.getByTestId('start-talk')).toBeDisabled();
+  });
+
+  test('offers to end a talk that is open elsewhere', async () => {
+    const { api } = await openTalk({
+      url: '/talk',
+      settings,
+      handlers: {
+        'POST /talks': () =>
+          createErrorResponse(409, { code: 'talk_already_active', activeTalkId: 'other' }),
+      },
+    });
+
+    await press('start-talk');
+    await press('confirm');
+
+    const { url } = api.requests.find(({ route }) => route === END_ROUTE);
+    expect(url.pathname).toBe('/talks/other/end');
+  });
+});

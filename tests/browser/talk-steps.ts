@@ -1,0 +1,29 @@
+import { expect } from '@playwright/test';
+
+import type { AppDriver } from './app-driver';
+
+/** Starts a talk from the lobby, as an account that has not seen the recording notice yet. */
+export async function startTalk(app: AppDriver, scenarioId = 'eating-out') {
+  await app.tap(`scenario-${scenarioId}`);
+  await app.tap('start-talk');
+  await app.tap('confirm');
+  await expect(app.get('talk-screen')).toBeVisible();
+}
+
+/** Says the suggestion at `suggestionIndex`, or `text`, and waits until the turn is stored. */
+export async function sayAnswer(app: AppDriver, { suggestionIndex = 0, text = '' } = {}) {
+  const storedReplyCount = await app.get('report-reply').count();
+  await app.updateDevSettings({
+    clipSource: text ? 'text' : 'suggestion',
+    clipText: text,
+    suggestionIndex,
+  });
+  await app.holdMicrophone();
+  await expect(app.get('report-reply')).toHaveCount(storedReplyCount + 1);
+}
+
+export async function endTalk(app: AppDriver) {
+  await app.tap('end-talk');
+  await app.tap('confirm');
+  await expect(app.get('recap-screen')).toBeVisible();
+}
