@@ -17,7 +17,7 @@ export function DueCard() {
   return (
     <Card testID="due-card">
       <Row wraps>
-        <Row style={styles.status}>
+        <Row style={[styles.status, !queue.hasCards && styles.fullLine]}>
           <ProgressRing progress={queue.doneCount / Math.max(1, queue.doneCount + dueCount)}>
             <Text
               variant="section"
@@ -50,7 +50,8 @@ export function DueCard() {
 
 const styles = StyleSheet.create({
   // The button keeps its own width beside the status, and fills the line when it has to wrap.
-  status: { flexGrow: 1000, flexBasis: 210 },
+  status: { flexGrow: 1000, flexBasis: 196 },
+  fullLine: { flexBasis: '100%' },
   action: { flexGrow: 1 },
   labels: { flex: 1 },
 });

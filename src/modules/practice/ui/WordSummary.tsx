@@ -25,6 +25,6 @@ export function WordSummary({ word }: { word: Word }) {
 }
 
 const styles = StyleSheet.create({
-  hanzi: { maxWidth: '40%' },
+  hanzi: { minWidth: 56, maxWidth: '40%' },
   details: { flex: 1 },
 });

@@ -49,7 +49,13 @@ export function GradeButtons({ card, onGrade }: GradeButtonsProps) {
               { backgroundColor: colors[background], borderColor: colors[foreground] },
             ]}
           >
-            <Text variant="label" size={15} weight={700} color={foreground} align="center">
+            <Text
+              variant="label"
+              weight={700}
+              maxFontSizeMultiplier={1.3}
+              color={foreground}
+              align="center"
+            >
               {t(`practice.grades.${name}`)}
             </Text>
             {card && (

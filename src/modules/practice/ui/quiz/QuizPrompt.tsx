@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AudioButton, Button, Text } from '@/components';
 import type { QuizQuestion } from '@/data/quiz/questions';
@@ -15,15 +15,19 @@ interface QuizPromptProps {
   onSkipAudio?: () => void;
 }
 
+const HEIGHT_RATIO = 0.29;
+
 /** The instruction and subject of a question. An audio question plays when it appears. */
 export function QuizPrompt({ question: { direction, word }, onSkipAudio }: QuizPromptProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // A fixed height keeps the options still when the feedback appears below them.
+  const minHeight = useWindowDimensions().height * HEIGHT_RATIO;
   const isAudio = direction === 'audio-to-hanzi';
   useWordAutoplay(isAudio ? word.id : null);
 
   return (
-    <View testID={`prompt-${word.id}`} style={styles.container}>
+    <View testID={`prompt-${word.id}`} style={[styles.container, { minHeight }]}>
       <Text variant="heading" size={20} role="heading" align="center" testID={direction}>
         {t(`practice.quiz.instructions.${direction}`)}
       </Text>
@@ -59,7 +63,7 @@ export function QuizPrompt({ question: { direction, word }, onSkipAudio }: QuizP
 }
 
 const useStyles = createStyles((colors) => ({
-  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingTop: spacing.sm },
+  container: { justifyContent: 'center', gap: spacing.sm, paddingTop: spacing.sm },
   subject: { alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.sm },
   meaning: {
     alignSelf: 'stretch',

@@ -5,7 +5,7 @@ import { Screen } from '@/components';
 import { useCard } from '@/data/cards';
 import { Grade } from '@/data/cards/review-types';
 import { useDictionary, type Word } from '@/data/dictionary';
-import { createQuestion, type QuizQuestion } from '@/data/quiz/questions';
+import { createQuestion, type QuizDirection } from '@/data/quiz/questions';
 import { createRandom } from '@/lib/random';
 
 import type { RoundControls } from '../../data/use-round';
@@ -21,7 +21,7 @@ interface Selection {
   index: number;
   wordId: string;
   /** Kept, so that a change of connectivity cannot replace an answered question. */
-  question: QuizQuestion;
+  direction: QuizDirection;
 }
 
 export function QuizStep({ word, controls }: { word: Word; controls: RoundControls }) {
@@ -38,21 +38,16 @@ export function QuizStep({ word, controls }: { word: Word; controls: RoundContro
   const answer = answers[currentIndex];
   const selection = lastSelection?.index === currentIndex ? lastSelection : null;
   const allowsAudio = !isAudioSkipped && isAudioAvailable(word.id);
-  const generatedQuestion = useMemo(
+  const direction = selection?.direction ?? selectDirection(seed + currentIndex, allowsAudio);
+  const question = useMemo(
     () =>
-      createQuestion({
-        dictionary,
-        word,
-        direction: selectDirection(seed + currentIndex, allowsAudio),
-        random: createRandom(seed + currentIndex),
-      }),
-    [allowsAudio, currentIndex, dictionary, seed, word],
+      createQuestion({ dictionary, word, direction, random: createRandom(seed + currentIndex) }),
+    [currentIndex, dictionary, direction, seed, word],
   );
-  const question = selection?.question ?? generatedQuestion;
 
   function selectOption(wordId: string): void {
     const isAccepted = controls.submitGrade(wordId === word.id ? Grade.Good : Grade.Again);
-    if (isAccepted) setLastSelection({ index: currentIndex, wordId, question });
+    if (isAccepted) setLastSelection({ index: currentIndex, wordId, direction });
   }
 
   const note =

@@ -1,0 +1,33 @@
+appId: app.kailiao
+name: Start HSK 1, grade flashcards, undo and see the summary
+---
+- launchApp:
+    clearState: true
+- tapOn:
+    id: complete-first-run
+- assertVisible:
+    id: due-count
+    text: '0'
+- tapOn:
+    id: start-first-list
+- tapOn:
+    id: show-answer
+- tapOn:
+    id: grade-easy
+- tapOn:
+    id: undo
+- tapOn:
+    id: grade-good
+- tapOn:
+    id: show-answer
+- tapOn:
+    id: grade-again
+- tapOn:
+    id: close-screen
+- assertVisible:
+    id: summary-words
+- tapOn:
+    id: close-screen
+- assertVisible:
+    id: due-count
+    text: '18'
