@@ -143,6 +143,59 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /billing/app-store-notifications:
+    post:
+      operationId: receiveAppStoreNotification
+      description: Receives App Store Server Notifications, version 2. Apple calls
+        this route.
+      tags:
+      - billing
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignedNotificationRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /billing/transactions:
+    post:
+      operationId: submitTransaction
+      description: |-
+        Verifies and records a store transaction, and returns the resulting entitlement.
+
+        An expired or refunded transaction succeeds and grants nothing. The app finishes a
+        transaction only after a 200.
+      tags:
+      - billing
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignedTransactionRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: getHealth
@@ -828,6 +881,36 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /tone-assessments:
+    post:
+      operationId: assessTones
+      description: |-
+        Measures the pitch and tones of one word. It stores nothing and charges no minutes.
+
+        Errors: `body_too_large` (413), `clip_too_long` and `clip_undecodable` (422).
+      tags:
+      - tone-assessments
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ToneUploadRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ToneAssessment'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     Answer:
@@ -1133,6 +1216,11 @@ components:
           type: string
           format: date-time
           nullable: true
+        renewsAs:
+          allOf:
+          - $ref: '#/components/schemas/Plan'
+          nullable: true
+          description: Null if the plan ends at `expiresAt`.
         resetsAt:
           type: string
           format: date-time
@@ -1145,6 +1233,7 @@ components:
       required:
       - expiresAt
       - period
+      - renewsAs
       - resetsAt
       - secondsAllowance
       - secondsRemaining
@@ -1194,6 +1283,8 @@ components:
       - session_expired
       - subscription_required
       - allowance_exhausted
+      - transaction_invalid
+      - transaction_other_account
       - progress_reset
       - talk_already_active
       - talk_not_active
@@ -1229,6 +1320,13 @@ components:
       - pinyin
       - text
       - wordId
+    HeardTone:
+      enum:
+      - 1
+      - 2
+      - 3
+      - 4
+      type: integer
     Language:
       enum:
       - en
@@ -1275,6 +1373,16 @@ components:
           $ref: '#/components/schemas/Language'
         meaningLanguage:
           $ref: '#/components/schemas/Language'
+    Plan:
+      type: object
+      properties:
+        tier:
+          $ref: '#/components/schemas/Tier'
+        period:
+          $ref: '#/components/schemas/BillingPeriod'
+      required:
+      - period
+      - tier
     Profile:
       type: object
       properties:
@@ -1547,6 +1655,23 @@ components:
       required:
       - codeChallenge
       - redirectUri
+    SignedNotificationRequest:
+      type: object
+      properties:
+        signedPayload:
+          type: string
+          minLength: 1
+      required:
+      - signedPayload
+    SignedTransactionRequest:
+      type: object
+      properties:
+        signedTransaction:
+          type: string
+          minLength: 1
+          description: StoreKit's `jwsRepresentation`.
+      required:
+      - signedTransaction
     SocketTicket:
       type: object
       properties:
@@ -1617,6 +1742,24 @@ components:
       - audioUrl
       - tokens
       - translation
+    SyllableAssessment:
+      type: object
+      properties:
+        heardTone:
+          allOf:
+          - $ref: '#/components/schemas/HeardTone'
+          nullable: true
+          description: Null unless confident.
+        semitones:
+          type: array
+          items:
+            type: number
+            format: double
+          description: Evenly spaced, relative to the word's mean pitch. Empty if
+            untracked.
+      required:
+      - heardTone
+      - semitones
     SyncState:
       type: object
       properties:
@@ -1919,6 +2062,40 @@ components:
       - pinyin
       - text
       - wordId
+    ToneAssessment:
+      type: object
+      properties:
+        outcome:
+          $ref: '#/components/schemas/ToneOutcome'
+        syllables:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyllableAssessment'
+          description: Empty unless `assessed`.
+      required:
+      - outcome
+      - syllables
+    ToneOutcome:
+      enum:
+      - assessed
+      - no_speech
+      - not_one_word
+      type: string
+    ToneUploadRequest:
+      type: object
+      properties:
+        syllableCount:
+          type: integer
+          maximum: 2
+          minimum: 1
+          description: Spoken syllables; erhua adds none.
+        clip:
+          type: string
+          format: binary
+          description: At most 6 s and 512 KB.
+      required:
+      - clip
+      - syllableCount
     TranscriptEvent:
       type: object
       description: The answer was recognized; the tutor is preparing its reply.

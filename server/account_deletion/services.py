@@ -6,6 +6,7 @@ from account_deletion.models import AccountDeletion
 from account_deletion.tasks import confirm_deletion, revoke_apple_access
 from accounts.services import lock_user
 from accounts.sessions import revoke_all_sessions
+from billing.subscriptions import release_subscriptions
 
 
 @transaction.atomic
@@ -19,6 +20,7 @@ def delete_account(*, user_id: UUID) -> None:
     user.apple_sub = f"deleted:{user.id}"
     user.save(update_fields=["is_active", "apple_sub"])
     revoke_all_sessions(user=user)
+    release_subscriptions(user=user)
     AccountDeletion.objects.create(user=user)
     # If the broker is down, the purge runs both tasks itself.
     transaction.on_commit(lambda: revoke_apple_access.delay(str(user_id)), robust=True)

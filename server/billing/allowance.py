@@ -6,6 +6,7 @@ from datetime import datetime
 from accounts.models import User
 from billing.models import AllowanceUsage, Entitlement, Tier
 from billing.periods import calculate_allowance_period
+from billing.plans import PLANS_BY_PRODUCT_ID, TIER_RANKS, Plan
 from config.errors import ApiError, ErrorCode
 
 TRIAL_SECONDS = 600
@@ -20,6 +21,7 @@ class Allowance:
     tier: Tier = Tier.FREE
     billing_period: str | None = None
     expires_at: datetime | None = None
+    renewal_plan: Plan | None = None
     period_start: datetime | None = None
     resets_at: datetime | None = None
     monthly_seconds: int = 0
@@ -38,10 +40,22 @@ class TalkLimit:
         return self.period_start is None
 
 
+def find_active_entitlement(*, user: User, now: datetime) -> Entitlement | None:
+    """The highest tier wins, so an upgrade applies at once and a downgrade at renewal."""
+    entitlements = Entitlement.objects.filter(user=user, expires_at__gt=now)
+    return max(
+        entitlements.select_related("subscription"),
+        key=lambda entitlement: (TIER_RANKS[entitlement.tier], entitlement.expires_at),
+        default=None,
+    )
+
+
 def get_allowance(*, user: User, now: datetime) -> Allowance:
-    entitlement = Entitlement.objects.filter(user=user, expires_at__gt=now).first()
-    if entitlement is None or entitlement.tier == Tier.FREE:
+    entitlement = find_active_entitlement(user=user, now=now)
+    if entitlement is None:
         return Allowance()
+    subscription = entitlement.subscription
+    renewal_product_id = subscription.renewal_product_id if subscription else ""
     tier = Tier(entitlement.tier)
     period = calculate_allowance_period(purchased_at=entitlement.purchased_at, now=now)
     usage = AllowanceUsage.objects.filter(user=user, period_start=period.start).first()
@@ -49,6 +63,7 @@ def get_allowance(*, user: User, now: datetime) -> Allowance:
         tier=tier,
         billing_period=entitlement.billing_period,
         expires_at=entitlement.expires_at,
+        renewal_plan=PLANS_BY_PRODUCT_ID.get(renewal_product_id),
         period_start=period.start,
         resets_at=period.end,
         monthly_seconds=MONTHLY_SECONDS[tier],

@@ -14,10 +14,67 @@ class BillingPeriod(models.TextChoices):
     YEARLY = "yearly"
 
 
-class Entitlement(models.Model):
-    """A paid tier until `expires_at`. The allowance resets monthly from `purchased_at`."""
+class StoreSubscription(models.Model):
+    """One original App Store transaction. `release_subscriptions` clears its user."""
 
-    user = models.OneToOneField(User, on_delete=models.CASCADE, primary_key=True)
+    original_transaction_id = models.CharField(max_length=64, primary_key=True)
+    user = models.ForeignKey(User, on_delete=models.CASCADE, null=True, blank=True)
+    # Empty when automatic renewal is off.
+    renewal_product_id = models.CharField(max_length=255, blank=True)
+    grace_expires_at = models.DateTimeField(null=True, blank=True)
+    renewal_signed_at = models.DateTimeField(null=True, blank=True)
+    # The deleted account's usage, charged to the account that restores the subscription.
+    carried_period_start = models.DateTimeField(null=True, blank=True)
+    carried_seconds = models.PositiveIntegerField(default=0)
+
+    def __str__(self) -> str:
+        return self.original_transaction_id
+
+
+class StoreTransaction(models.Model):
+    """A purchase or a renewal, as Apple last signed it."""
+
+    transaction_id = models.CharField(max_length=64, primary_key=True)
+    subscription = models.ForeignKey(
+        StoreSubscription, on_delete=models.CASCADE, related_name="transactions"
+    )
+    product_id = models.CharField(max_length=255)
+    purchased_at = models.DateTimeField()
+    expires_at = models.DateTimeField()
+    # The purchase that allowance months count from. Changing it would reset usage.
+    allowance_anchor = models.DateTimeField()
+    is_revoked = models.BooleanField()
+    is_upgraded = models.BooleanField()
+    signed_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return self.transaction_id
+
+
+class StoreNotification(models.Model):
+    """The notificationUUID of a notification that has been applied."""
+
+    id = models.UUIDField(primary_key=True)
+    received_at = models.DateTimeField(auto_now_add=True)
+
+    def __str__(self) -> str:
+        return str(self.id)
+
+
+class Entitlement(models.Model):
+    """A paid tier until `expires_at`. The allowance resets monthly from `purchased_at`.
+
+    Entitlements overlap when Apple renews early. The highest unexpired tier applies.
+    """
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE)
+    subscription = models.ForeignKey(
+        StoreSubscription,
+        on_delete=models.CASCADE,
+        null=True,
+        blank=True,
+        related_name="entitlements",
+    )
     tier = models.CharField(max_length=16, choices=Tier.choices)
     billing_period = models.CharField(max_length=16, choices=BillingPeriod.choices)
     purchased_at = models.DateTimeField()

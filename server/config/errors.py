@@ -29,6 +29,8 @@ class ErrorCode(models.TextChoices):
 
     SUBSCRIPTION_REQUIRED = "subscription_required"
     ALLOWANCE_EXHAUSTED = "allowance_exhausted"
+    TRANSACTION_INVALID = "transaction_invalid"
+    TRANSACTION_OTHER_ACCOUNT = "transaction_other_account"
 
     PROGRESS_RESET = "progress_reset"
 

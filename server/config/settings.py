@@ -115,6 +115,7 @@ CELERY_BEAT_SCHEDULE = {
     for task, interval in {
         "account_deletion.tasks.purge_deleted_accounts": timedelta(days=1),
         "accounts.tasks.delete_expired_credentials": timedelta(hours=1),
+        "billing.tasks.delete_old_notifications": timedelta(days=1),
         "talks.tasks.close_dropped_talks": timedelta(seconds=10),
         "talks.tasks.purge_deleted_talks": timedelta(hours=1),
     }.items()
@@ -137,6 +138,7 @@ REST_FRAMEWORK: dict[str, Any] = {
         "default": "240/min",
         "sign_in": "60/min",
         "session": "120/min",
+        "store_notification": "1200/min",
         "sync": "600/min",
         "talk_start": "10/min",
         "turn": "30/min",
@@ -190,6 +192,11 @@ APPLE_PROVIDER = "accounts.apple.AppleProvider"
 APP_REDIRECT_URI_PATTERNS = [r"kailiao://[\w/-]*"]
 # Fernet keys for Apple's refresh tokens. The first encrypts; all decrypt.
 TOKEN_ENCRYPTION_KEYS = env.list("TOKEN_ENCRYPTION_KEYS")
+
+# App Store purchases; see docs/subscriptions.md. App Review buys in the sandbox.
+APP_STORE_BUNDLE_ID = "app.kailiao"
+APP_STORE_ACCEPTS_SANDBOX = env.bool("APP_STORE_ACCEPTS_SANDBOX", default=True)
+APP_STORE_ROOT_FINGERPRINT_PROVIDER = "billing.app_store.signatures.get_apple_root_fingerprint"
 
 # The tutor's providers and their OpenAI-compatible model servers; see docs/tutor-models.md.
 TUTOR_SPEECH_RECOGNIZER = "tutor.adapters.recognizer.HttpSpeechRecognizer"

@@ -7,9 +7,11 @@ urlpatterns: list[URLPattern | URLResolver] = [
     path("ready", ReadinessView.as_view()),
     path("", include("account_deletion.urls")),
     path("", include("accounts.urls")),
+    path("", include("billing.urls")),
     path("", include("media_files.urls")),
     path("", include("profiles.urls")),
     path("", include("progress.urls")),
+    path("", include("pronunciation.urls")),
     path("", include("talks.urls")),
 ]
 

@@ -10,8 +10,8 @@ from django.utils import timezone
 
 from accounts.models import User
 from billing.allowance import get_allowance
-from billing.models import BillingPeriod, Tier
-from billing.services import charge_allowance, grant_entitlement
+from billing.models import BillingPeriod, Entitlement, Tier
+from billing.services import charge_allowance
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -87,18 +87,24 @@ def create_test_user(
     subject = generate_subject()
     user = User.objects.create(apple_sub=subject, email=f"{subject}@example.com", **user_fields)
     grant_tier(user, tier)
-    allowance = get_allowance(user=user, now=timezone.now())
-    if remaining_seconds is not None and allowance.period_start is not None:
-        used_seconds = max(allowance.monthly_seconds - remaining_seconds, 0)
-        charge_allowance(user_id=user.id, period_start=allowance.period_start, seconds=used_seconds)
+    if remaining_seconds is not None:
+        spend_allowance(user, remaining_seconds=remaining_seconds)
     return user
+
+
+def spend_allowance(user: User, *, remaining_seconds: int) -> None:
+    """Charges a subscriber's current period until at most `remaining_seconds` are left."""
+    allowance = get_allowance(user=user, now=timezone.now())
+    if allowance.period_start is not None:
+        used_seconds = max(allowance.remaining_seconds - remaining_seconds, 0)
+        charge_allowance(user_id=user.id, period_start=allowance.period_start, seconds=used_seconds)
 
 
 def grant_tier(user: User, tier: str) -> None:
     if tier == Tier.FREE:
         return
     now = timezone.now()
-    grant_entitlement(
+    Entitlement.objects.create(
         user=user,
         tier=tier,
         billing_period=BillingPeriod.YEARLY,

@@ -25,6 +25,10 @@ class DevUserSerializer(serializers.Serializer):
     )
 
 
+class DevAllowanceSerializer(serializers.Serializer):
+    secondsRemaining = serializers.IntegerField(source="remaining_seconds", min_value=0)
+
+
 class TutorOverridesSerializer(serializers.Serializer):
     nextTranscript = serializers.CharField(
         source="next_transcript", allow_blank=True, required=False

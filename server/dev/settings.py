@@ -70,6 +70,8 @@ CELERY_BROKER_URL = "memory://"
 CELERY_TASK_ALWAYS_EAGER = True
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
 APPLE_PROVIDER = "dev.apple.provider.FakeAppleProvider"
+APP_STORE_ROOT_FINGERPRINT_PROVIDER = "dev.store.certificates.get_root_fingerprint"
+APP_STORE_ACCEPTS_SANDBOX = True
 
 # Browser tests share one address.
 REST_FRAMEWORK = {

@@ -21,6 +21,7 @@ export const SAMPLE_PROFILE: Schemas['Profile'] = {
     tier: 'free',
     period: null,
     expiresAt: null,
+    renewsAs: null,
     resetsAt: null,
     secondsAllowance: 0,
     secondsRemaining: 0,

@@ -16,6 +16,7 @@ def test_new_account_has_a_trial_and_no_level(api_client, user):
             "tier": "free",
             "period": None,
             "expiresAt": None,
+            "renewsAs": None,
             "resetsAt": None,
             "secondsAllowance": 0,
             "secondsRemaining": 0,
