@@ -4,10 +4,19 @@ import type { ApiTransport, SocketListeners } from '@/lib/services/types';
 
 import type { Handlers, ReceivedRequest } from './handlers';
 import { accountHandlers } from './routes/account';
+import { billingHandlers } from './routes/billing';
+import { mediaHandlers } from './routes/media';
+import { pronunciationHandlers } from './routes/pronunciation';
 import { syncHandlers } from './routes/sync';
 import { talkHandlers } from './routes/talks';
 
-const DEFAULT_HANDLERS: Handlers = { ...accountHandlers, ...syncHandlers, ...talkHandlers };
+const DEFAULT_HANDLERS: Handlers = {
+  ...accountHandlers, ...billingHandlers,
+  ...mediaHandlers,
+  ...pronunciationHandlers,
+  ...syncHandlers,
+  ...talkHandlers,
+};
 
 export interface InMemoryApi extends ApiTransport {
   /** Every request so far, oldest first. */

@@ -8,7 +8,7 @@ import { Row } from './Row';
 import { Text } from './Text';
 
 interface NoticeProps {
-  message: string;
+  message: ReactNode;
   icon?: IconName;
   accent?: Accent;
   action?: ReactNode;

@@ -67,7 +67,10 @@ export async function getResponseData<Data>(
 }
 
 /** Serializes a multipart body. The generated types call a file a string, so it is passed apart. */
-export function createClipForm(fields: Record<string, string | boolean>, clip: Blob): FormData {
+export function createClipForm(
+  fields: Record<string, string | number | boolean>,
+  clip: Blob,
+): FormData {
   const form = new FormData();
   Object.entries(fields).forEach(([name, value]) => form.append(name, String(value)));
   form.append('clip', clip);

@@ -1,0 +1,1 @@
+export { SayTonesScreen as default } from '@/modules/pronunciation';

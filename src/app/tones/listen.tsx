@@ -1,0 +1,1 @@
+export { ListenTonesScreen as default } from '@/modules/pronunciation';

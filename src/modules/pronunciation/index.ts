@@ -1,0 +1,2 @@
+export { ListenTonesScreen } from './ui/listen/ListenTonesScreen';
+export { SayTonesScreen } from './ui/say/SayTonesScreen';
