@@ -490,6 +490,68 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sync/lessons:
+    get:
+      operationId: pullLessonCompletions
+      description: Returns the next lesson completions that were stored after `cursor`.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: integer
+          minimum: 0
+        description: The last page's `cursor`, or 0.
+        required: true
+      - in: query
+        name: resetEpoch
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        required: true
+      tags:
+      - sync
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LessonCompletionPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: uploadLessonCompletions
+      description: Appends lesson completions, deduplicated by `id`. Safe to repeat.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LessonCompletionUploadRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BatchReceipt'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sync/logs:
     get:
       operationId: pullLogs
@@ -1335,6 +1397,98 @@ components:
       - th
       - id
       type: string
+    LessonCompletion:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        lessonId:
+          type: string
+          maxLength: 64
+          pattern: ^[-a-zA-Z0-9_]+$
+        correctCount:
+          type: integer
+          minimum: 0
+          description: The words that were never missed.
+        wordCount:
+          type: integer
+          maximum: 100
+          minimum: 1
+        completedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Epoch milliseconds.
+      required:
+      - completedAt
+      - correctCount
+      - id
+      - lessonId
+      - wordCount
+    LessonCompletionPage:
+      type: object
+      description: Subclasses add their rows with `source="rows"`.
+      properties:
+        cursor:
+          type: integer
+        hasMore:
+          type: boolean
+        completions:
+          type: array
+          items:
+            $ref: '#/components/schemas/LessonCompletion'
+      required:
+      - completions
+      - cursor
+      - hasMore
+    LessonCompletionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        lessonId:
+          type: string
+          minLength: 1
+          maxLength: 64
+          pattern: ^[-a-zA-Z0-9_]+$
+        correctCount:
+          type: integer
+          minimum: 0
+          description: The words that were never missed.
+        wordCount:
+          type: integer
+          maximum: 100
+          minimum: 1
+        completedAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Epoch milliseconds.
+      required:
+      - completedAt
+      - correctCount
+      - id
+      - lessonId
+      - wordCount
+    LessonCompletionUploadRequest:
+      type: object
+      properties:
+        resetEpoch:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        completions:
+          type: array
+          items:
+            $ref: '#/components/schemas/LessonCompletionRequest'
+          description: At most 2000 rows.
+      required:
+      - completions
+      - resetEpoch
     LogPage:
       type: object
       description: Subclasses add their rows with `source="rows"`.

@@ -1,6 +1,7 @@
 from django.urls import path
 
 from progress.views.cards import CardsView, LogsView
+from progress.views.lessons import LessonCompletionsView
 from progress.views.sync import ResetView, SyncStateView
 
 urlpatterns = [
@@ -8,4 +9,5 @@ urlpatterns = [
     path("sync/reset", ResetView.as_view()),
     path("sync/cards", CardsView.as_view()),
     path("sync/logs", LogsView.as_view()),
+    path("sync/lessons", LessonCompletionsView.as_view()),
 ]

@@ -1,4 +1,5 @@
 from progress.models.base import SyncedRow, SyncState
 from progress.models.cards import Card, ReviewLog
+from progress.models.lessons import LessonCompletion
 
-__all__ = ["Card", "ReviewLog", "SyncState", "SyncedRow"]
+__all__ = ["Card", "LessonCompletion", "ReviewLog", "SyncState", "SyncedRow"]

@@ -38,4 +38,14 @@ export const MIGRATIONS: string[] = [
     value_json TEXT NOT NULL,
     PRIMARY KEY (owner_id, name)
   ) WITHOUT ROWID`,
+  `CREATE TABLE lesson_completions (
+    id TEXT NOT NULL,
+    owner_id TEXT NOT NULL,
+    lesson_id TEXT NOT NULL,
+    correct_count INTEGER NOT NULL,
+    word_count INTEGER NOT NULL,
+    completed_at INTEGER NOT NULL,
+    is_dirty INTEGER NOT NULL,
+    PRIMARY KEY (id, owner_id)
+  )`,
 ];

@@ -1,6 +1,9 @@
 import type { SyncStep } from '../types';
 import { cardStep } from './card-step';
+import { lessonStep } from './lesson-step';
 import { logStep } from './log-step';
 
 /** Every kind of progress, in the order of one sync. Steps import nothing from React Native. */
-export const SYNC_STEPS: readonly SyncStep[] = [cardStep, logStep];
+export const SYNC_STEPS: readonly SyncStep[] = [cardStep, logStep, lessonStep];
+
+export const SYNCED_TABLES = SYNC_STEPS.flatMap((step) => step.tables);
