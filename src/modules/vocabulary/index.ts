@@ -1,5 +1,6 @@
 export { calculateListProgress } from './logic/study-status';
 export { ExampleSentence } from './ui/ExampleSentence';
+export { formatLevelName } from './ui/LevelBadge';
 export { ListShortcuts } from './ui/lists/ListShortcuts';
 export { ListsScreen } from './ui/lists/ListsScreen';
 export { OfflineAudioScreen } from './ui/OfflineAudioScreen';

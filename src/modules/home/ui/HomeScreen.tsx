@@ -1,5 +1,6 @@
 import { Screen, TabHeader } from '@/components';
 import { useNow } from '@/lib/use-now';
+import { NextLessonCard } from '@/modules/lessons';
 import { DueCard } from '@/modules/practice';
 import { ListShortcuts } from '@/modules/vocabulary';
 
@@ -13,6 +14,7 @@ export function HomeScreen() {
       <SpokenLevelHero />
       <DueCard />
       <ListShortcuts />
+      <NextLessonCard />
     </Screen>
   );
 }

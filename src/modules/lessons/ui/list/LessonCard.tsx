@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, Button, Card, Icon, IconTile, Row, Text } from '@/components';
+import type { Lesson } from '@/data/lessons/types';
+import { spacing } from '@/lib/theme';
+
+import { useLessonAccess } from '../../data/use-lesson-access';
+import type { Score } from '../../logic/progress';
+
+interface LessonCardProps {
+  lesson: Lesson;
+  /** The best score of a completed lesson. */
+  score?: Score;
+  /** Shows the first words in place of their count. */
+  isNext?: boolean;
+  /** Highlights the card and gives it a button. */
+  isPrimary?: boolean;
+}
+
+export function LessonCard({ lesson, score, isNext = false, isPrimary = false }: LessonCardProps) {
+  const { t } = useTranslation();
+  const access = useLessonAccess();
+  const isLocked = access.isLocked(lesson);
+  const openLesson = (): void => access.openLesson(lesson);
+
+  function getDetail(): string {
+    if (score) {
+      return t('lessons.doneScore', { correct: score.correctCount, total: score.wordCount });
+    }
+    return isNext ? lesson.preview.join(' · ') : t('common.wordCount', { count: lesson.wordCount });
+  }
+
+  function renderAccessory() {
+    if (isLocked) return <Badge label="Plus" icon="lock" accent="premium" testID="plus-badge" />;
+    if (score) return <Icon name="check-circle" size={22} color="primary" />;
+    return !isPrimary && <Icon name="chevron-right" color="textSecondary" />;
+  }
+
+  return (
+    <Card
+      isSelected={isPrimary}
+      onPress={isPrimary ? undefined : openLesson}
+      testID={`lesson-${lesson.id}`}
+      style={styles.card}
+    >
+      <Row>
+        <IconTile
+          glyph={lesson.glyph}
+          size={46}
+          accent={score ? 'primary' : isNext ? 'info' : 'neutral'}
+        />
+        <View style={styles.labels}>
+          <Text variant="cardTitle">{lesson.title}</Text>
+          <Text variant="secondary" color="textSecondary" numberOfLines={score ? undefined : 1}>
+            {getDetail()}
+          </Text>
+        </View>
+        {renderAccessory()}
+      </Row>
+      {isPrimary && (
+        <Button
+          label={t(isLocked ? 'lessons.unlock' : 'lessons.start')}
+          variant={isLocked ? 'premium' : 'primary'}
+          isCompact
+          onPress={openLesson}
+          testID="start-next-lesson"
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md + 2 },
+  labels: { flex: 1 },
+});
