@@ -1,0 +1,1 @@
+"""Builds the training data of the tone classifier. See docs/tones.md."""
