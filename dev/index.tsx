@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 
 import { Root } from '@/root';
 
+import { createFakeAppStore } from './billing/fake-app-store';
 import { createBrowserPlatform } from './browser';
 import { DeveloperMenu } from './menu/DeveloperMenu';
 import { createPhonePlatform } from './phone';
@@ -20,10 +21,11 @@ if (!isSignInPopup) {
   const services = addDeveloperControls(
     isBrowser ? createBrowserPlatform() : createPhonePlatform(),
   );
+  const appStore = createFakeAppStore(services.transport);
   registerRootComponent(() => (
     <>
       <Root services={services} />
-      <DeveloperMenu />
+      <DeveloperMenu appStore={appStore} />
     </>
   ));
 }

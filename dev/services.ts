@@ -1,5 +1,6 @@
 import type { PlatformServices } from '@/lib/services';
 
+import { createFakeAppStore } from './billing/fake-app-store';
 import { createFakeBilling } from './billing/fake-billing';
 import { addOfflineSwitch } from './offline-switch';
 import type { DevPlatform } from './platform';
@@ -9,6 +10,6 @@ import { addSampleClips } from './sample-clips';
 export function addDeveloperControls({ services, downloadClip }: DevPlatform): PlatformServices {
   return {
     ...addSampleClips(addOfflineSwitch(services), downloadClip),
-    billing: createFakeBilling(),
+    billing: createFakeBilling(createFakeAppStore(services.transport)),
   };
 }

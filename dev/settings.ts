@@ -2,9 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import type { FakeStoreSettings } from './billing/types';
 import { STORAGE_KEYS } from './browser/storage-keys';
 
-export interface DevSettings {
+export interface DevSettings extends FakeStoreSettings {
   /** `suggestion` says the tutor's suggested answer at `suggestionIndex`; `text` says `clipText`. */
   clipSource: 'microphone' | 'suggestion' | 'text';
   suggestionIndex: number;
@@ -21,6 +22,9 @@ const DEFAULT_DEV_SETTINGS: DevSettings = {
   isMicrophoneDenied: false,
   isOffline: false,
   isMenuHidden: false,
+  storeBehavior: 'succeed',
+  storeTransaction: null,
+  pendingOrder: null,
 };
 
 export const useDevSettings = create<DevSettings>()(

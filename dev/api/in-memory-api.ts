@@ -11,7 +11,8 @@ import { syncHandlers } from './routes/sync';
 import { talkHandlers } from './routes/talks';
 
 const DEFAULT_HANDLERS: Handlers = {
-  ...accountHandlers, ...billingHandlers,
+  ...accountHandlers,
+  ...billingHandlers,
   ...mediaHandlers,
   ...pronunciationHandlers,
   ...syncHandlers,

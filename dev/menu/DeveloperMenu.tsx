@@ -4,15 +4,17 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { IconButton, ListRow, RowGroup, Sheet, Toggle } from '@/components';
 
+import type { FakeAppStore } from '../billing/fake-app-store';
 import { updateDevSettings, useDevSettings } from '../settings';
 import { ClipSourceChoices } from './ClipSourceChoices';
+import { StoreControls } from './StoreControls';
 
 const SWITCHES = [
   { setting: 'isMicrophoneDenied', label: 'Deny the microphone' },
   { setting: 'isOffline', label: 'Go offline' },
 ] as const;
 
-export function DeveloperMenu() {
+export function DeveloperMenu({ appStore }: { appStore: FakeAppStore }) {
   const [isOpen, setIsOpen] = useState(false);
   const settings = useDevSettings();
   if (settings.isMenuHidden) return null;
@@ -45,6 +47,7 @@ export function DeveloperMenu() {
               />
             ))}
           </RowGroup>
+          <StoreControls appStore={appStore} />
         </Sheet>
       </SafeAreaProvider>
     </View>

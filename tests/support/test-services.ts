@@ -1,5 +1,5 @@
 import { createInMemoryApi } from '@dev/api/in-memory-api';
-import { createFakeBilling } from '@dev/billing/fake-billing';
+import { SAMPLE_OFFERS } from '@dev/billing/offers';
 
 import { readContent } from './read-content';
 import { openSqlConnection } from './sql-connection';
@@ -87,6 +87,11 @@ export function createTestServices() {
       TimePicker: jest.fn(({ children }) => children),
     },
     openSystemSettings: jest.fn(async () => undefined),
-    billing: createFakeBilling(),
+    billing: {
+      getOffers: jest.fn(async () => SAMPLE_OFFERS),
+      purchase: jest.fn(async () => ({ status: 'cancelled' })),
+      restore: jest.fn(async () => []),
+      currentEntitlement: jest.fn(async () => []),
+    },
   };
 }

@@ -13,6 +13,7 @@ import { createPlayer } from './player';
 import { microphonePermission, useExpoRecorder } from './recorder';
 import { shareCsvFile } from './share-file';
 import { deviceReminders } from './reminders';
+import { createStoreBilling } from './store-billing';
 import { secureTokenStore } from './token-store';
 import { createTransport } from './transport';
 
@@ -34,6 +35,6 @@ export function createDeviceServices(baseUrl: string): PlatformServices {
     reminders: deviceReminders,
     openSystemSettings: openSettings,
     shareCsvFile,
-    billing: { getOffers: () => Promise.resolve([]) },
+    billing: createStoreBilling(),
   };
 }

@@ -1,1 +1,3 @@
+export { useTransactionDelivery } from './data/use-transaction-delivery';
 export { PaywallScreen } from './ui/PaywallScreen';
+export { SubscriptionRow } from './ui/SubscriptionRow';

@@ -6,6 +6,7 @@ import { useContentPreload } from '@/data/dictionary';
 import { useSettings } from '@/lib/settings';
 import { useColors, useScheme } from '@/lib/theme';
 import { useAccountEffects } from '@/modules/auth';
+import { useTransactionDelivery } from '@/modules/billing';
 import { FirstRunScreen } from '@/modules/onboarding';
 import { useReminderSchedule } from '@/modules/practice';
 import { useSyncEffects } from '@/modules/sync';
@@ -14,6 +15,7 @@ import { useUnfinishedTalkRecovery } from '@/modules/talk';
 function AppStack() {
   const colors = useColors();
   useAccountEffects();
+  useTransactionDelivery();
   useSyncEffects();
   useContentPreload();
   useReminderSchedule();

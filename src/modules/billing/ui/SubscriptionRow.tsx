@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components';
+import { useActiveEntitlement } from '@/data/account';
+import { openPaywall } from '@/lib/navigation';
+
+import { getEntitlementPlan, TIERS } from '../logic/plans';
+import { SubscriptionSheet } from './SubscriptionSheet';
+import { useRenewalText } from './use-renewal-text';
+
+/** A row for Settings. It opens a subscriber's details, and the Paywall for anyone else. */
+export function SubscriptionRow() {
+  const { t } = useTranslation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const entitlement = useActiveEntitlement();
+  const renewalText = useRenewalText(entitlement);
+  const plan = getEntitlementPlan(entitlement);
+
+  return (
+    <>
+      <ListRow
+        icon="star"
+        accent="premium"
+        label={t('billing.status.title')}
+        description={renewalText ?? t('billing.status.freeDescription')}
+        value={plan ? TIERS[plan.tier].name : t('billing.status.free')}
+        onPress={() => (plan ? setIsSheetVisible(true) : openPaywall('upgrade'))}
+        testID="subscription-row"
+      />
+      {plan && entitlement && (
+        <SubscriptionSheet
+          plan={plan}
+          entitlement={entitlement}
+          isVisible={isSheetVisible}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
+    </>
+  );
+}
