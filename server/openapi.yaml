@@ -437,15 +437,14 @@ paths:
         schema:
           type: integer
           minimum: 0
-        description: The last page's `cursor`, or 0.
-        required: true
+          default: 0
+        description: From the previous page.
       - in: query
         name: resetEpoch
         schema:
           type: integer
-          maximum: 2147483647
           minimum: 0
-        required: true
+          default: 0
       tags:
       - sync
       security:
@@ -500,15 +499,14 @@ paths:
         schema:
           type: integer
           minimum: 0
-        description: The last page's `cursor`, or 0.
-        required: true
+          default: 0
+        description: From the previous page.
       - in: query
         name: resetEpoch
         schema:
           type: integer
-          maximum: 2147483647
           minimum: 0
-        required: true
+          default: 0
       tags:
       - sync
       security:
@@ -562,15 +560,14 @@ paths:
         schema:
           type: integer
           minimum: 0
-        description: The last page's `cursor`, or 0.
-        required: true
+          default: 0
+        description: From the previous page.
       - in: query
         name: resetEpoch
         schema:
           type: integer
-          maximum: 2147483647
           minimum: 0
-        required: true
+          default: 0
       tags:
       - sync
       security:
@@ -1083,8 +1080,16 @@ components:
           items:
             $ref: '#/components/schemas/RowRejection'
           description: Every other row is acknowledged.
+        previousRevision:
+          type: integer
+        revision:
+          type: integer
+          description: The revisions after `previousRevision`, up to this one, hold
+            only this batch.
       required:
+      - previousRevision
       - rejections
+      - revision
     BillingPeriod:
       enum:
       - monthly
@@ -1095,28 +1100,18 @@ components:
       properties:
         wordId:
           type: string
-          maxLength: 128
-          pattern: ^[-a-zA-Z0-9_]+$
         state:
           $ref: '#/components/schemas/CardState'
         easeFactor:
           type: number
           format: double
-          maximum: 3
-          minimum: 1.3
         intervalDays:
           type: number
           format: double
-          maximum: 36500
-          minimum: 0
         reps:
           type: integer
-          maximum: 2147483647
-          minimum: 0
         lapses:
           type: integer
-          maximum: 2147483647
-          minimum: 0
         dueAt:
           type: integer
           maximum: 8640000000000000
@@ -1180,6 +1175,12 @@ components:
           items:
             $ref: '#/components/schemas/RowRejection'
           description: Every other row is acknowledged.
+        previousRevision:
+          type: integer
+        revision:
+          type: integer
+          description: The revisions after `previousRevision`, up to this one, hold
+            only this batch.
         cards:
           type: array
           items:
@@ -1187,7 +1188,9 @@ components:
           description: The stored cards that differ from the upload.
       required:
       - cards
+      - previousRevision
       - rejections
+      - revision
     CardState:
       enum:
       - new
@@ -1921,12 +1924,16 @@ components:
           type: integer
           maximum: 2147483647
           minimum: 0
+        revision:
+          type: integer
+          description: No row has a higher revision.
         serverTime:
           type: integer
           readOnly: true
           description: Epoch milliseconds.
       required:
       - resetEpoch
+      - revision
       - serverTime
     Talk:
       type: object
@@ -2350,28 +2357,18 @@ components:
         wordId:
           type: string
           minLength: 1
-          maxLength: 128
-          pattern: ^[-a-zA-Z0-9_]+$
         state:
           $ref: '#/components/schemas/CardState'
         easeFactor:
           type: number
           format: double
-          maximum: 3
-          minimum: 1.3
         intervalDays:
           type: number
           format: double
-          maximum: 36500
-          minimum: 0
         reps:
           type: integer
-          maximum: 2147483647
-          minimum: 0
         lapses:
           type: integer
-          maximum: 2147483647
-          minimum: 0
         dueAt:
           type: integer
           maximum: 8640000000000000

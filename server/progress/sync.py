@@ -22,6 +22,14 @@ class Page:
     has_more: bool
 
 
+@dataclass(frozen=True, kw_only=True)
+class RevisionRange:
+    """The account's revision before and after one write."""
+
+    previous: int
+    current: int
+
+
 def get_server_time() -> int:
     """Returns the time in epoch milliseconds."""
     return int(timezone.now().timestamp() * 1000)
@@ -38,12 +46,14 @@ def lock_sync_state(*, user_id: UUID, reset_epoch: int) -> SyncState:
     return state
 
 
-def assign_revisions(*, state: SyncState, rows: Iterable[SyncedRow]) -> None:
+def assign_revisions(*, state: SyncState, rows: Iterable[SyncedRow]) -> RevisionRange:
     """Gives each row the next revision of the locked `state`. The caller saves the rows."""
+    previous_revision = state.revision
     for row in rows:
         state.revision += 1
         row.revision = state.revision
     state.save(update_fields=["revision"])
+    return RevisionRange(previous=previous_revision, current=state.revision)
 
 
 def get_page(model: type[SyncedRow], *, user_id: UUID, reset_epoch: int, cursor: int) -> Page:

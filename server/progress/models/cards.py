@@ -1,6 +1,5 @@
 """Cards and review logs. Times are epoch milliseconds, exactly as the app stores them."""
 
-from django.contrib.postgres.fields import ArrayField
 from django.db import models
 
 from progress.models.base import SyncedRow
@@ -33,7 +32,8 @@ class Card(SyncedRow):
     first_reviewed_at = models.BigIntegerField(null=True)
     is_removed = models.BooleanField()
     # The sign-in merges already applied to this card, so that a repeated one changes nothing.
-    merge_ids = ArrayField(models.BigIntegerField(), null=True)
+    # Space-separated, because an array column makes bulk_create several times slower.
+    merge_ids = models.TextField(blank=True)
 
     class Meta(SyncedRow.Meta):
         constraints = [

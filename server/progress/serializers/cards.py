@@ -1,9 +1,13 @@
-import math
+from typing import Annotated, Any
 
+import pydantic
+from drf_spectacular.utils import extend_schema_field
+from pydantic.alias_generators import to_camel
 from rest_framework import serializers
 
 from progress.models.cards import MAX_WORD_ID_LENGTH, CardState, ReviewMode
 from progress.serializers.sync import (
+    MAX_EPOCH_MILLISECONDS,
     MAX_INTEGER,
     BatchField,
     BatchReceiptSerializer,
@@ -12,23 +16,34 @@ from progress.serializers.sync import (
     ResetEpochSerializer,
 )
 
+Count = Annotated[int, pydantic.Field(ge=0, le=MAX_INTEGER)]
+EpochMilliseconds = Annotated[int, pydantic.Field(ge=0, le=MAX_EPOCH_MILLISECONDS)]
 
-def validate_finite(value: float) -> None:
-    if not math.isfinite(value):
-        raise serializers.ValidationError(f"expected a finite number, not {value}")
+
+class UploadedCard(pydantic.BaseModel):
+    model_config = pydantic.ConfigDict(alias_generator=to_camel, use_enum_values=True)
+
+    word_id: str = pydantic.Field(pattern=r"^[-a-zA-Z0-9_]+$", max_length=MAX_WORD_ID_LENGTH)
+    state: CardState
+    ease_factor: float = pydantic.Field(ge=1.3, le=3)
+    interval_days: float = pydantic.Field(ge=0, le=36_500)
+    reps: Count
+    lapses: Count
+    due_at: EpochMilliseconds
+    updated_at: EpochMilliseconds
+    added_at: EpochMilliseconds
+    first_reviewed_at: EpochMilliseconds | None
+    is_removed: bool
+    merge_id: EpochMilliseconds | None = None
 
 
 class CardSerializer(serializers.Serializer):
-    wordId = serializers.SlugField(source="word_id", max_length=MAX_WORD_ID_LENGTH)
+    wordId = serializers.CharField(source="word_id")
     state = serializers.ChoiceField(CardState.choices)
-    easeFactor = serializers.FloatField(
-        source="ease_factor", min_value=1.3, max_value=3, validators=[validate_finite]
-    )
-    intervalDays = serializers.FloatField(
-        source="interval_days", min_value=0, max_value=36_500, validators=[validate_finite]
-    )
-    reps = serializers.IntegerField(min_value=0, max_value=MAX_INTEGER)
-    lapses = serializers.IntegerField(min_value=0, max_value=MAX_INTEGER)
+    easeFactor = serializers.FloatField(source="ease_factor")
+    intervalDays = serializers.FloatField(source="interval_days")
+    reps = serializers.IntegerField()
+    lapses = serializers.IntegerField()
     dueAt = EpochMillisecondsField(source="due_at")
     updatedAt = EpochMillisecondsField(source="updated_at")
     addedAt = EpochMillisecondsField(source="added_at")
@@ -38,15 +53,29 @@ class CardSerializer(serializers.Serializer):
 
 class UploadedCardSerializer(CardSerializer):
     mergeId = EpochMillisecondsField(
-        source="merge_id",
         allow_null=True,
-        default=None,
+        required=False,
         help_text="For a guest's card, the time of the sign-in, which identifies the merge.",
     )
 
 
+@extend_schema_field(UploadedCardSerializer)
+class UploadedCardField(serializers.Field):
+    """Validates with pydantic: a nested serializer would take most of a large upload's time."""
+
+    def to_internal_value(self, data: Any) -> dict[str, Any]:
+        try:
+            return vars(UploadedCard.model_validate(data))
+        except pydantic.ValidationError as error:
+            field_errors = {
+                str(item["loc"][0]) if item["loc"] else "non_field_errors": [item["msg"]]
+                for item in error.errors()
+            }
+            raise serializers.ValidationError(field_errors) from None
+
+
 class CardUploadSerializer(ResetEpochSerializer):
-    cards = BatchField(child=UploadedCardSerializer())
+    cards = BatchField(child=UploadedCardField())
 
 
 class CardReceiptSerializer(BatchReceiptSerializer):

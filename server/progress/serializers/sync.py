@@ -26,7 +26,7 @@ class Batch:
 class BatchField(serializers.ListField):
     """Validates rows one by one into a `Batch`, so that a bad row does not fail the others."""
 
-    def __init__(self, *, child: serializers.Serializer) -> None:
+    def __init__(self, *, child: serializers.Field) -> None:
         super().__init__(child=child, help_text=f"At most {MAX_BATCH_SIZE} rows.")
 
     def run_child_validation(self, data: list[Any]) -> Batch:
@@ -51,6 +51,11 @@ class RowRejectionSerializer(serializers.Serializer):
 
 class BatchReceiptSerializer(serializers.Serializer):
     rejections = RowRejectionSerializer(many=True, help_text="Every other row is acknowledged.")
+    previousRevision = serializers.IntegerField(source="revisions.previous")
+    revision = serializers.IntegerField(
+        source="revisions.current",
+        help_text="The revisions after `previousRevision`, up to this one, hold only this batch.",
+    )
 
 
 class ResetEpochSerializer(serializers.Serializer):
@@ -58,14 +63,16 @@ class ResetEpochSerializer(serializers.Serializer):
 
 
 class SyncStateSerializer(ResetEpochSerializer):
+    revision = serializers.IntegerField(help_text="No row has a higher revision.")
     serverTime = serializers.SerializerMethodField("read_clock", help_text="Epoch milliseconds.")
 
     def read_clock(self, _state: object) -> int:
         return get_server_time()
 
 
-class PageQuerySerializer(ResetEpochSerializer):
-    cursor = serializers.IntegerField(min_value=0, help_text="The last page's `cursor`, or 0.")
+class PageQuerySerializer(serializers.Serializer):
+    resetEpoch = serializers.IntegerField(source="reset_epoch", min_value=0, default=0)
+    cursor = serializers.IntegerField(min_value=0, default=0, help_text="From the previous page.")
 
 
 class PageSerializer(serializers.Serializer):

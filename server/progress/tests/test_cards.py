@@ -21,7 +21,7 @@ def test_an_uploaded_card_is_pulled_unchanged(api_client):
 
     receipt = put_cards(api_client, card).json()
 
-    assert receipt == {"cards": [], "rejections": []}
+    assert receipt == {"cards": [], "rejections": [], "previousRevision": 0, "revision": 1}
     assert pull_cards(api_client) == [card]
 
 

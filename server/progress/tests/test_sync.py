@@ -26,10 +26,12 @@ def reset_progress(client, reset_epoch=0):
     return client.post("/sync/reset", {"resetEpoch": reset_epoch}).json()["resetEpoch"]
 
 
-def test_the_state_gives_the_epoch_and_the_clock(clock, api_client):
+def test_the_state_gives_the_epoch_the_revision_and_the_clock(clock, api_client):
+    put_cards(api_client, build_card())
+
     state = api_client.get("/sync/state").json()
 
-    assert state == {"resetEpoch": 0, "serverTime": get_server_time()}
+    assert state == {"resetEpoch": 0, "revision": 1, "serverTime": get_server_time()}
 
 
 @pytest.mark.parametrize("path", ["/sync/state", "/sync/cards", "/sync/logs", "/sync/reset"])

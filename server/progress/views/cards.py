@@ -5,7 +5,6 @@ from rest_framework.response import Response
 from accounts.authentication import get_request_user
 from config.views import validate_input
 from progress.cards import store_cards
-from progress.logs import append_logs
 from progress.models import Card, ReviewLog
 from progress.serializers.cards import (
     CardPageSerializer,
@@ -15,7 +14,7 @@ from progress.serializers.cards import (
     LogUploadSerializer,
 )
 from progress.serializers.sync import BatchReceiptSerializer, PageQuerySerializer
-from progress.views.sync import SyncView, get_requested_page
+from progress.views.sync import SyncView, append_batch, get_requested_page
 
 
 class CardsView(SyncView):
@@ -32,12 +31,12 @@ class CardsView(SyncView):
     def put(self, request: Request) -> Response:
         """Stores each card that wins against the account's copy. Safe to repeat."""
         fields = validate_input(CardUploadSerializer, request.data)
-        cards = store_cards(
+        revisions, cards = store_cards(
             user_id=get_request_user(request).id,
             reset_epoch=fields["reset_epoch"],
             rows=fields["cards"].rows,
         )
-        receipt = {"cards": cards, "rejections": fields["cards"].rejections}
+        receipt = {"cards": cards, "rejections": fields["cards"].rejections, "revisions": revisions}
         return Response(CardReceiptSerializer(receipt).data)
 
 
@@ -54,10 +53,4 @@ class LogsView(SyncView):
     )
     def post(self, request: Request) -> Response:
         """Appends review logs, deduplicated by `id`. Safe to repeat."""
-        fields = validate_input(LogUploadSerializer, request.data)
-        append_logs(
-            user_id=get_request_user(request).id,
-            reset_epoch=fields["reset_epoch"],
-            rows=fields["logs"].rows,
-        )
-        return Response(BatchReceiptSerializer(fields["logs"]).data)
+        return append_batch(request, ReviewLog, LogUploadSerializer, "logs")

@@ -29,4 +29,6 @@ class LessonCompletionsView(SyncView):
     )
     def post(self, request: Request) -> Response:
         """Appends lesson completions, deduplicated by `id`. Safe to repeat."""
-        return append_batch(request, LessonCompletion, LessonCompletionUploadSerializer, "completions")
+        return append_batch(
+            request, LessonCompletion, LessonCompletionUploadSerializer, "completions"
+        )

@@ -5,8 +5,10 @@ from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
 from config.views import validate_input
+from progress.append_only import append_rows
 from progress.models import SyncedRow
 from progress.serializers.sync import (
+    BatchReceiptSerializer,
     PageQuerySerializer,
     ResetEpochSerializer,
     SyncStateSerializer,
@@ -21,6 +23,25 @@ class SyncView(APIView):
 def get_requested_page(request: Request, model: type[SyncedRow]) -> Page:
     query = validate_input(PageQuerySerializer, request.query_params)
     return get_page(model, user_id=get_request_user(request).id, **query)
+
+
+def append_batch(
+    request: Request,
+    model: type[SyncedRow],
+    serializer_class: type[ResetEpochSerializer],
+    batch_field_name: str,
+) -> Response:
+    """Handles an upload of rows that never change, and returns its receipt."""
+    fields = validate_input(serializer_class, request.data)
+    batch = fields[batch_field_name]
+    revisions = append_rows(
+        model,
+        user_id=get_request_user(request).id,
+        reset_epoch=fields["reset_epoch"],
+        rows=batch.rows,
+    )
+    receipt = {"rejections": batch.rejections, "revisions": revisions}
+    return Response(BatchReceiptSerializer(receipt).data)
 
 
 class SyncStateView(SyncView):

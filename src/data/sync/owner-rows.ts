@@ -3,7 +3,7 @@ import { GUEST_OWNER_ID } from '@/data/cards/types';
 import { readOwnerValue, writeOwnerValue, type SqlExecutor } from '@/lib/database';
 
 import { clearCursors } from './paging';
-import { SYNC_STEPS } from './steps';
+import { SYNC_STEPS, SYNCED_TABLES } from './steps';
 import type { GuestCopy } from './types';
 
 const RESET_EPOCH_NAME = 'reset-epoch';
@@ -21,7 +21,7 @@ async function copyGuestRows(transaction: SqlExecutor, copy: GuestCopy): Promise
 }
 
 export async function deleteProgress(transaction: SqlExecutor, ownerId: string): Promise<void> {
-  for (const table of SYNC_STEPS.flatMap((step) => step.tables)) {
+  for (const table of SYNCED_TABLES) {
     await transaction.run(`DELETE FROM ${table} WHERE owner_id = ?`, [ownerId]);
   }
 }

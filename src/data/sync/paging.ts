@@ -22,10 +22,10 @@ export async function uploadBatches<Row>(
   }
 }
 
-/** Pulls the pages after the cursor `name`. `pullPage` stores one, and may get it twice. */
+/** Pulls the pages after the cursor of `table`. `pullPage` stores one, and may get it twice. */
 export async function pullPages(
-  { userId, resetEpoch, runTransaction }: SyncContext,
-  name: string,
+  { userId, resetEpoch, revision, runTransaction }: SyncContext,
+  table: string,
   pullPage: (query: {
     cursor: number;
     resetEpoch: number;
@@ -34,13 +34,27 @@ export async function pullPages(
   const cursors = await runTransaction((transaction) =>
     readOwnerValue<Cursors>(transaction, userId, CURSORS_NAME),
   );
-  let page = { cursor: cursors?.[name] ?? 0, hasMore: true };
+  const cursor = cursors?.[table] ?? 0;
+  let page = { cursor, hasMore: cursor < revision };
   while (page.hasMore) {
     page = await pullPage({ cursor: page.cursor, resetEpoch });
     await runTransaction((transaction) =>
-      writeOwnerValue(transaction, userId, CURSORS_NAME, { ...cursors, [name]: page.cursor }),
+      writeOwnerValue(transaction, userId, CURSORS_NAME, { ...cursors, [table]: page.cursor }),
     );
   }
+}
+
+/** Records that `tables` hold every row up to `revision`. */
+export async function advanceCursors(
+  { userId, runTransaction }: SyncContext,
+  tables: readonly string[],
+  revision: number,
+): Promise<void> {
+  await runTransaction(async (transaction) => {
+    const cursors = (await readOwnerValue<Cursors>(transaction, userId, CURSORS_NAME)) ?? {};
+    for (const table of tables) cursors[table] = Math.max(cursors[table] ?? 0, revision);
+    await writeOwnerValue(transaction, userId, CURSORS_NAME, cursors);
+  });
 }
 
 export function clearCursors(executor: SqlExecutor, ownerId: string): Promise<void> {

@@ -29,7 +29,9 @@ async function countPending() {
 }
 
 function setResetEpoch(resetEpoch: number) {
-  api.setHandlers({ 'GET /sync/state': () => ({ resetEpoch, serverTime: Date.now() }) });
+  api.setHandlers({
+    'GET /sync/state': () => ({ resetEpoch, revision: 0, serverTime: Date.now() }),
+  });
 }
 
 /** Runs `action` while the first upload is in flight, which then gets `cards` back. */
@@ -147,6 +149,26 @@ describe('an account', () => {
 
     expect(device.reportedErrors).toHaveLength(1);
     expect([device.visibleCards.size, await countPending()]).toEqual([1, 0]);
+  });
+
+  test.each([
+    ['its own uploads', 0, []],
+    ['a row that another device wrote between its uploads', 1, ['?cursor=1&resetEpoch=0']],
+  ])('after %s, pulls only what it lacks', async (_name, otherRowCount, expectedQueries) => {
+    const revision = 2 + otherRowCount;
+    api.setHandlers({
+      'PUT /sync/cards': () => ({ cards: [], rejections: [], previousRevision: 0, revision: 1 }),
+      'POST /sync/logs': () => ({ rejections: [], previousRevision: revision - 1, revision }),
+    });
+    await device.synchronize();
+    api.setHandlers({
+      'GET /sync/state': () => ({ resetEpoch: 0, revision, serverTime: Date.now() }),
+    });
+
+    await device.synchronize();
+
+    const pulls = api.requests.filter(({ route }) => route === 'GET /sync/logs');
+    expect(pulls.map(({ url }) => url.search)).toEqual(expectedQueries);
   });
 
   test('keeps its queue when the server fails', async () => {

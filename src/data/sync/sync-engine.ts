@@ -9,7 +9,7 @@ import type { Database } from '@/lib/database';
 
 import { deleteMarkedAccounts, requestDeletion } from './account-deletion';
 import { adoptResetEpoch, claimGuestRows, deleteProgress } from './owner-rows';
-import { fetchResetEpoch, runSync, type RunOptions } from './sync-run';
+import { fetchSyncState, runSync, type RunOptions } from './sync-run';
 
 export interface SyncState {
   isSyncing: boolean;
@@ -105,7 +105,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
 
   async function resetAccount(userId: string): Promise<void> {
     const runOptions = createRunOptions(userId);
-    const body = { resetEpoch: await fetchResetEpoch(runOptions) };
+    const body = { resetEpoch: (await fetchSyncState(runOptions)).resetEpoch };
     const { resetEpoch } = await getResponseData(runOptions.api.POST('/sync/reset', { body }));
     await database.runTransaction((transaction) =>
       adoptResetEpoch(transaction, { userId, resetEpoch, mergeId: cards.clock.createStamp() }),

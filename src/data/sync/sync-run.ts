@@ -1,11 +1,12 @@
 import type { CardStore } from '@/data/cards/card-store';
-import { getResponseData, type ApiClient } from '@/lib/api/client';
+import { getResponseData, type ApiClient, type Schemas } from '@/lib/api/client';
 import { readOwnerValue, writeOwnerValue, type Database, type SqlExecutor } from '@/lib/database';
 
 import { clearDeletionMarker } from './account-deletion';
 import { calibrateClock } from './clock-offset';
 import { adoptResetEpoch } from './owner-rows';
-import { SYNC_STEPS } from './steps';
+import { advanceCursors } from './paging';
+import { SYNC_STEPS, SYNCED_TABLES } from './steps';
 import type { SyncContext } from './types';
 
 const SYNCED_AT_NAME = 'synced-at';
@@ -30,12 +31,13 @@ function guardWork<Result>(
   };
 }
 
-/** Reads the server's clock and reset epoch, brings the device in line, and returns the epoch. */
-export async function fetchResetEpoch(options: RunOptions): Promise<number> {
+/** Reads the server's clock and reset epoch, and brings the device in line. */
+export async function fetchSyncState(options: RunOptions): Promise<Schemas['SyncState']> {
   const { userId, api, database, cards, assertActive } = options;
   const { clock } = cards;
   const sentAt = clock.getDeviceTime();
-  const { serverTime, resetEpoch } = await getResponseData(api.GET('/sync/state'));
+  const state = await getResponseData(api.GET('/sync/state'));
+  const { serverTime, resetEpoch } = state;
   const sample = { serverTime, sentAt, receivedAt: clock.getDeviceTime() };
 
   const hasChangedCards = await database.runTransaction(
@@ -47,25 +49,31 @@ export async function fetchResetEpoch(options: RunOptions): Promise<number> {
     }),
   );
   if (hasChangedCards) await cards.reloadCards();
-  return resetEpoch;
+  return state;
 }
 
 export async function runSync(options: RunOptions): Promise<void> {
   const { userId, api, database, cards, assertActive, reportError } = options;
+  const { resetEpoch, revision } = await fetchSyncState(options);
+  // It follows this run's uploads for as long as no other device writes, so they are never pulled.
+  let knownRevision = revision;
   const context: SyncContext = {
     userId,
     api,
-    resetEpoch: await fetchResetEpoch(options),
+    resetEpoch,
+    revision,
     runTransaction: (work) => database.runTransaction(guardWork(assertActive, work)),
     async writeCards(work) {
       await cards.writeCards(userId, guardWork(assertActive, work));
     },
-    reportRejections(stepName, [firstRejection]) {
-      if (!firstRejection) return;
-      reportError(new Error(`server rejected ${stepName}: ${JSON.stringify(firstRejection)}`));
+    recordReceipt(table, receipt) {
+      if (receipt.previousRevision === knownRevision) knownRevision = receipt.revision;
+      if (receipt.rejections.length === 0) return;
+      reportError(new Error(`server rejected ${table}: ${JSON.stringify(receipt.rejections[0])}`));
     },
   };
   for (const step of SYNC_STEPS) await step.run(context);
+  await advanceCursors(context, SYNCED_TABLES, knownRevision);
   await context.runTransaction((transaction) =>
     writeOwnerValue(transaction, userId, SYNCED_AT_NAME, cards.clock.getDeviceTime()),
   );

@@ -1,5 +1,5 @@
 import type { CardStore } from '@/data/cards/card-store';
-import type { ApiClient } from '@/lib/api/client';
+import type { ApiClient, Schemas } from '@/lib/api/client';
 import type { Database, SqlExecutor } from '@/lib/database';
 
 /** What a step gets for one sync of one account. */
@@ -7,13 +7,15 @@ export interface SyncContext {
   userId: string;
   /** Send this with every request. */
   resetEpoch: number;
+  /** The account's revision when this sync began. */
+  revision: number;
   api: ApiClient;
   /** Like the database's, but it ends the sync instead once that is paused or signed out. */
   runTransaction: Database['runTransaction'];
   /** Like the card store's, with the same check. */
   writeCards(work: Parameters<CardStore['writeCards']>[1]): Promise<void>;
-  /** Reports the rows that the server refused. A step takes them off its queue all the same. */
-  reportRejections(stepName: string, rejections: readonly object[]): void;
+  /** Takes each upload's receipt. It reports refused rows, which leave the queue all the same. */
+  recordReceipt(table: string, receipt: Schemas['BatchReceipt']): void;
 }
 
 export interface GuestCopy {
@@ -25,7 +27,7 @@ export interface GuestCopy {
 
 /** One kind of progress that is kept on the device and synced. */
 export interface SyncStep {
-  /** The tables that a progress reset empties. */
+  /** The tables that it syncs, and that a progress reset empties. */
   tables: readonly string[];
   /** Copies a guest's rows to the target as unsent rows. The target may already have some. */
   copyGuestRows(transaction: SqlExecutor, copy: GuestCopy): Promise<void>;

@@ -42,7 +42,7 @@ function uploadCards(context: SyncContext): Promise<void> {
       const receipt = await getResponseData(
         api.PUT('/sync/cards', { body: { resetEpoch, cards } }),
       );
-      context.reportRejections('cards', receipt.rejections);
+      context.recordReceipt('cards', receipt);
       const storedCards = indexByWordId(receipt.cards);
       await context.writeCards(async (transaction) => {
         const localCards = await selectLocalCards(transaction, userId, sentCards);
