@@ -30,6 +30,7 @@ module.exports = {
       displayName: 'node',
       roots: ['<rootDir>/scripts', '<rootDir>/tests'],
       testMatch: ['<rootDir>/{scripts,tests}/**/*.test.ts'],
+      transformIgnorePatterns: ['/node_modules/(?!hanviet-pinyin-words/)'],
       moduleNameMapper,
     },
   ],

@@ -59,6 +59,18 @@ function createLevelList(kind: 'hsk2' | 'hsk3', level: Hsk3Level, words: WordRow
   );
 }
 
+/** Returns the measure words, starting with those that count the most nouns. */
+function selectClassifiers(words: WordRow[]): WordRow[] {
+  const nounCounts = new Map<string, number>();
+  for (const classifierId of words.flatMap((word) => word.classifier_word_ids)) {
+    nounCounts.set(classifierId, (nounCounts.get(classifierId) ?? 0) + 1);
+  }
+  const getNounCount = (word: WordRow): number => nounCounts.get(word.word_id) ?? 0;
+  return words
+    .filter((word) => word.part_of_speech.includes('classifier'))
+    .sort((first, second) => getNounCount(second) - getNounCount(first));
+}
+
 export function readLists(source: ContentSource, words: WordRow[]): ListWithWords[] {
   const topics = source.readTable('topics.tsv', topicSchema);
   source.reportDuplicates(topics, 'topic_id');
@@ -86,7 +98,7 @@ export function readLists(source: ContentSource, words: WordRow[]): ListWithWord
     ),
     createList(
       { id: 'measure', kind: 'measure', title: MEASURE_LIST_TITLE, glyph: '量' },
-      words.filter((word) => word.part_of_speech.includes('classifier')),
+      selectClassifiers(words),
     ),
   ];
 }
