@@ -13,6 +13,8 @@ interface HeroProps {
   /** One Chinese character, drawn large and faint behind the content. */
   watermark?: string;
   watermarkSize?: number;
+  /** Moves the watermark in from the right edge, where it is otherwise cropped. */
+  watermarkInset?: number;
   gradient?: GradientName;
   /** Extends the hero under the status bar, as the top of a screen. */
   isFullBleed?: boolean;
@@ -23,6 +25,7 @@ export function Hero({
   children,
   watermark,
   watermarkSize = 190,
+  watermarkInset = 0,
   gradient = 'hero',
   isFullBleed = false,
   style,
@@ -40,8 +43,11 @@ export function Hero({
     >
       {isFullBleed && <FocusedStatusBar style="light" />}
       {watermark && (
-        <View aria-hidden style={[styles.watermark, isFullBleed && { top: insets.top }]}>
-          <Svg width={watermarkSize * 0.88} height={watermarkSize}>
+        <View
+          aria-hidden
+          style={[styles.watermark, { right: watermarkInset }, isFullBleed && { top: insets.top }]}
+        >
+          <Svg width={watermarkSize * (watermarkInset ? 1 : 0.88)} height={watermarkSize}>
             <SvgText
               y={watermarkSize * 0.8}
               fontSize={watermarkSize}
@@ -61,5 +67,5 @@ export function Hero({
 const styles = StyleSheet.create({
   hero: { gap: spacing.md, padding: 20, borderRadius: radii.hero, overflow: 'hidden' },
   fullBleed: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  watermark: { position: 'absolute', top: 0, right: 0, pointerEvents: 'none' },
+  watermark: { position: 'absolute', top: 0, pointerEvents: 'none' },
 });

@@ -52,6 +52,8 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStyles((colors) => ({
   track: {
     flexDirection: 'row',
+    // Segments that do not fit move to a second row, so that no word breaks.
+    flexWrap: 'wrap',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.tile,
     backgroundColor: colors.border,
@@ -62,6 +64,6 @@ const useStyles = createStyles((colors) => ({
     minHeight: MINIMUM_TARGET_SIZE,
     paddingVertical: spacing.xs,
   },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 6, borderRadius: 8 },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 4, borderRadius: 8 },
   selected: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.card },
 }));

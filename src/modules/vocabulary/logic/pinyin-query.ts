@@ -3,11 +3,12 @@ import { ERHUA_SYLLABLE, getTone } from '@/lib/pinyin';
 
 const TONE_MARKS = '\u0304\u0301\u030c\u0300';
 const NEUTRAL_TONE = 5;
-const LETTER_PATTERN = /([a-z])([\u0300-\u030c]?)([0-5]?)([\s'’‘.,·…-]*)/g;
+const LETTER_PATTERN = /([a-z])([\u0300-\u030c]?)([0-5]?)([\s'’‘.,!?·…-]*)/g;
 const PINYIN_PATTERN = new RegExp(`^(?:${LETTER_PATTERN.source})+$`);
 
 interface QueryLetter {
-  isUmlaut: boolean;
+  /** ü is `v`. */
+  letter: string;
   /** The tone that the learner gave this letter's syllable, by a mark or a digit. */
   tone: number | undefined;
   endsSyllable: boolean;
@@ -38,8 +39,8 @@ export function parsePinyinQuery(text: string): PinyinQuery | null {
   const matches = [...decomposed.matchAll(LETTER_PATTERN)];
   return {
     spelling: matches.map(([, letter]) => (letter === 'v' ? 'u' : letter)).join(''),
-    letters: matches.map(([, letter, mark = '', digit = '', separator]) => ({
-      isUmlaut: letter === 'v',
+    letters: matches.map(([, letter = '', mark = '', digit = '', separator]) => ({
+      letter,
       tone: parseTone(mark, digit),
       endsSyllable: Boolean(digit || separator),
     })),
@@ -59,34 +60,43 @@ function isToneAccepted({ simplified, syllables }: Word, index: number, tone: nu
   const precedesThirdTone = getTone(syllables[index + 1] ?? '') === 3;
   return (
     listedTone === NEUTRAL_TONE ||
+    (tone === NEUTRAL_TONE && index > 0) ||
     simplified[index] === '一' ||
     simplified[index] === '不' ||
     (listedTone === 3 && tone === 2 && precedesThirdTone)
   );
 }
 
-/** `exact` covers the word, `syllables` its first syllables, and `letters` ends inside one. */
+/** `exact` covers the rest of the word, `syllables` whole ones, and `letters` ends inside one. */
 export type PinyinMatch = 'exact' | 'syllables' | 'letters';
 
-/** Checks tones, umlauts and separators for a word whose spelling starts with the query's. */
-export function matchPinyin(query: PinyinQuery, word: Word): PinyinMatch | null {
+/** Compares the query with the word's syllables from `startIndex` on. */
+export function matchPinyin(query: PinyinQuery, word: Word, startIndex = 0): PinyinMatch | null {
   let offset = 0;
   for (const [index, syllable] of word.syllables.entries()) {
+    if (index < startIndex) continue;
     if (offset === query.letters.length) return 'syllables';
     const letterCount = syllable.length - 1;
     const letters = query.letters.slice(offset, offset + letterCount);
     // In `nar3` the digit follows the erhua but belongs to the syllable before it.
-    const toneIndex =
-      syllable === ERHUA_SYLLABLE && letters[0]?.tone !== NEUTRAL_TONE ? index - 1 : index;
+    const isErhua = syllable === ERHUA_SYLLABLE && letters[0]?.tone !== NEUTRAL_TONE;
     const isCompatible = letters.every(
-      ({ isUmlaut, tone, endsSyllable }, letterIndex) =>
-        (!isUmlaut || syllable[letterIndex] === 'v') &&
+      ({ letter, tone, endsSyllable }, letterIndex) =>
+        (letter === syllable[letterIndex] || (letter === 'u' && syllable[letterIndex] === 'v')) &&
         (!endsSyllable || letterIndex === letterCount - 1) &&
-        (tone === undefined || isToneAccepted(word, toneIndex, tone)),
+        (tone === undefined || isToneAccepted(word, isErhua ? index - 1 : index, tone)),
     );
     if (!isCompatible) return null;
     if (letters.length < letterCount) return 'letters';
     offset += letterCount;
   }
-  return 'exact';
+  return offset === query.letters.length ? 'exact' : null;
+}
+
+/** Returns whether the query is whole syllables after the word's first, as `xue` is in 大学. */
+export function matchesLaterSyllables(query: PinyinQuery, word: Word): boolean {
+  return word.syllables.some((_, index) => {
+    const match = index > 0 && matchPinyin(query, word, index);
+    return match === 'exact' || match === 'syllables';
+  });
 }

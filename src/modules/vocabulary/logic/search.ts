@@ -1,7 +1,13 @@
 import type { Word } from '@/data/dictionary/types';
 
 import { extractHanCharacters } from './characters';
-import { getSpelling, matchPinyin, parsePinyinQuery, type PinyinQuery } from './pinyin-query';
+import {
+  getSpelling,
+  matchesLaterSyllables,
+  matchPinyin,
+  parsePinyinQuery,
+  type PinyinQuery,
+} from './pinyin-query';
 import { splitIntoWords } from './word-lookup';
 
 export const MAXIMUM_QUERY_LENGTH = 60;
@@ -79,8 +85,10 @@ function rankByHanzi({ simplified, traditional }: Word, hanzi: string): number {
 
 function rankByPinyin(entry: SearchEntry, query: PinyinQuery): number {
   if (entry.variantSpellings.includes(query.spelling)) return RANKS.whole;
+  if (!entry.spelling.includes(query.spelling)) return RANKS.none;
   const match = entry.spelling.startsWith(query.spelling) && matchPinyin(query, entry.word);
-  return match ? RANKS_BY_PINYIN_MATCH[match] : RANKS.none;
+  if (match) return RANKS_BY_PINYIN_MATCH[match];
+  return matchesLaterSyllables(query, entry.word) ? RANKS.partial : RANKS.none;
 }
 
 function createMeaningRanker(text: string): (entry: SearchEntry) => number {

@@ -16,10 +16,7 @@ const FILTERS_BY_STATE = {
   review: 'learned',
 } as const satisfies Record<ReviewCard['state'], WordFilter>;
 
-export function getStudyStatus(
-  card: ReviewCard | undefined,
-  now: number,
-): StudyStatus {
+export function getStudyStatus(card: ReviewCard | undefined, now: number): StudyStatus {
   if (!card) return 'new';
   if (card.state === 'new') return 'queued';
   return createDuePredicate(now)(card) ? 'due' : FILTERS_BY_STATE[card.state];

@@ -17,7 +17,7 @@ interface ExampleSentenceProps {
 export function ExampleSentence({ example, opensMeanings }: ExampleSentenceProps) {
   const headword = useDictionary().wordsById.get(example.wordId)?.simplified ?? '';
   const highlights = findHeadwordRanges(example, headword).map(
-    (range) => ({ ...range, kind: 'bold', color: 'primary' }) as const,
+    (range) => ({ ...range, color: 'primary' }) as const,
   );
   return (
     <Row testID="example-sentence">

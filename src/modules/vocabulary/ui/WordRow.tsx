@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PinyinText, Text, Touchable } from '@/components';
+import { PinyinText, Row, Text, Touchable } from '@/components';
 import type { Word } from '@/data/dictionary';
 import { openWord } from '@/lib/navigation';
 import { spacing } from '@/lib/theme';
 
 interface WordRowProps {
   word: Word;
-  /** A badge at the end of the row. It is part of the row's control, so it cannot be a button. */
+  /** Badges beside the pinyin. They are inside the row's control, so they cannot be buttons. */
   accessory?: ReactNode;
   /** A further line under the meaning. */
   detail?: ReactNode;
@@ -43,13 +43,19 @@ export function WordRow({ word, accessory, detail, onPress }: WordRowProps) {
         {breakIntoLines(word.simplified)}
       </Text>
       <View style={styles.texts}>
-        <PinyinText word={word} />
+        <Row justify="space-between" gap="xs" wraps>
+          <PinyinText word={word} style={styles.pinyin} />
+          {accessory && (
+            <Row gap="xs" wraps style={styles.accessory}>
+              {accessory}
+            </Row>
+          )}
+        </Row>
         <Text variant="secondary" color="textSecondary" numberOfLines={3}>
           {word.meaning}
         </Text>
         {detail}
       </View>
-      {accessory && <View style={styles.accessory}>{accessory}</View>}
     </Touchable>
   );
 }
@@ -64,6 +70,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   hanzi: { minWidth: HANZI_COLUMN_WIDTH },
-  texts: { flex: 1 },
-  accessory: { maxWidth: '38%', alignItems: 'flex-end', gap: spacing.xs },
+  texts: { flex: 1, gap: 1 },
+  pinyin: { maxWidth: '100%' },
+  accessory: { maxWidth: '100%' },
 });

@@ -1,22 +1,19 @@
-import { StyleSheet } from 'react-native';
-
 import { Text } from '@/components';
-import { spacing } from '@/lib/theme';
+import { useExamples } from '@/data/dictionary';
+import { joinTokens } from '@/lib/text-token';
 
 import { useNounsByClassifier } from '../../data/use-word-index';
 
 const SHOWN_NOUN_COUNT = 4;
 
-/** One line with the first nouns that a measure word counts. */
+/** The first nouns that a measure word counts. One of time or actions has a sentence instead. */
 export function ClassifierNouns({ classifierId }: { classifierId: string }) {
   const nouns = useNounsByClassifier().get(classifierId) ?? [];
-  if (nouns.length === 0) return null;
+  const [example] = useExamples().get(classifierId) ?? [];
   const nounTexts = nouns.slice(0, SHOWN_NOUN_COUNT).map((noun) => noun.simplified);
   return (
-    <Text color="primary" numberOfLines={1} testID="classifier-nouns" style={styles.nouns}>
-      {nounTexts.join(' · ')}
+    <Text color="primary" testID="classifier-nouns">
+      {nounTexts.join(' · ') || joinTokens(example?.tokens ?? [])}
     </Text>
   );
 }
-
-const styles = StyleSheet.create({ nouns: { marginTop: spacing.xs } });

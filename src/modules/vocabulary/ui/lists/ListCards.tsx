@@ -57,7 +57,13 @@ export function WideListCard({ list, progress, description, gradient }: WideList
   const { formatPercent } = useFormatters();
   return (
     <Touchable onPress={() => openList(list.id)} testID={`list-${list.id}`}>
-      <Hero gradient={gradient} watermark={list.glyph} watermarkSize={130} style={styles.wideCard}>
+      <Hero
+        gradient={gradient}
+        watermark={list.glyph}
+        watermarkSize={124}
+        watermarkInset={72}
+        style={styles.wideCard}
+      >
         <Row>
           <View style={styles.fill}>
             <Text variant="section" size={20} color="onFill">

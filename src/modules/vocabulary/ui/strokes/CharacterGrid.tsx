@@ -28,7 +28,13 @@ export function CharacterGrid({ children, glyph, style }: CharacterGridProps) {
   return (
     <View aria-hidden style={[styles.square, style]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${GRID_SIZE} ${GRID_SIZE}`}>
-        <Path d={GUIDE_PATH} stroke={colors.border} strokeWidth={6} strokeDasharray={[22, 18]} />
+        <Path
+          d={GUIDE_PATH}
+          stroke={colors.borderStrong}
+          strokeOpacity={0.4}
+          strokeWidth={6}
+          strokeDasharray={[22, 18]}
+        />
         {glyph && (
           <SvgText
             x={CENTER}

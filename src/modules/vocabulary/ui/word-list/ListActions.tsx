@@ -86,8 +86,8 @@ export function ListActions({ listId, wordIds, unaddedCount }: ListActionsProps)
             <ListRow
               key={mode}
               {...rowProps}
-              label={t(`vocabulary.list.modes.${mode}.title`)}
-              description={t(`vocabulary.list.modes.${mode}.description`)}
+              label={t(`practice.tab.${mode}.title`)}
+              description={t(`practice.tab.${mode}.description`)}
               onPress={() => startPractice(mode)}
               testID={`practice-list-${mode}`}
             />

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AudioButton, Badge, PinyinText, Row, Text } from '@/components';
 import { useSpokenWordIds } from '@/data/account';
 import { useCard } from '@/data/cards';
 import type { Word } from '@/data/dictionary';
 import { getWordAudioKey } from '@/lib/audio';
-import { spacing } from '@/lib/theme';
+import { createStyles, radii, spacing } from '@/lib/theme';
 import { useNow } from '@/lib/use-now';
 
 import { useHanVietReading } from '../../data/use-han-viet-reading';
@@ -20,18 +20,26 @@ const MAXIMUM_HANZI_SIZE = 68;
 
 function WordBadges({ word }: { word: Word }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const card = useCard(word.id);
   const now = useNow();
   const isSpoken = useSpokenWordIds().has(word.id);
   const partsOfSpeech = word.partsOfSpeech.map((name) => t(`vocabulary.partsOfSpeech.${name}`));
   return (
-    <Row gap="sm" justify="center" wraps style={styles.badges}>
+    <Row gap="xs" justify="center" wraps style={styles.badges}>
       {partsOfSpeech.length > 0 && <Badge label={partsOfSpeech.join(', ')} />}
-      <Badge label={t('vocabulary.word.traditional', { text: word.traditional })} />
-      {word.hsk3Level && (
-        <Badge accent="primary" label={`HSK 3.0 · ${formatLevelName(word.hsk3Level)}`} />
-      )}
-      {word.hsk2Level && <Badge accent="primary" label={`HSK 2.0 · ${word.hsk2Level}`} />}
+      <Row gap="xs" accessible style={styles.traditional} testID="word-traditional">
+        <Text variant="caption" weight={600} color="textSecondary">
+          {t('vocabulary.word.traditional')}
+        </Text>
+        <Text size={17}>{word.traditional}</Text>
+      </Row>
+      <Row gap="xs">
+        {word.hsk3Level && (
+          <Badge accent="primary" label={`HSK 3.0 · ${formatLevelName(word.hsk3Level)}`} />
+        )}
+        {word.hsk2Level && <Badge accent="primary" label={`HSK 2.0 · ${word.hsk2Level}`} />}
+      </Row>
       {card && <StudyBadge status={getStudyStatus(card, now)} />}
       {isSpoken && (
         <Badge accent="info" icon="mic" label={t('vocabulary.word.spoken')} testID="spoken-badge" />
@@ -43,6 +51,7 @@ function WordBadges({ word }: { word: Word }) {
 /** A word's characters, reading, audio, meaning and facts. */
 export function WordSummary({ word }: { word: Word }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const hanVietReading = useHanVietReading(word.id);
   const hanziSize = Math.min(MAXIMUM_HANZI_SIZE, MAXIMUM_HANZI_WIDTH / word.simplified.length);
   return (
@@ -74,9 +83,15 @@ export function WordSummary({ word }: { word: Word }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   summary: { alignItems: 'center', gap: 2 },
   reading: { maxWidth: '100%' },
   pinyin: { flexShrink: 1 },
-  badges: { maxWidth: '100%', marginTop: spacing.sm, columnGap: 6, rowGap: 6 },
-});
+  badges: { maxWidth: '100%', marginTop: spacing.sm },
+  traditional: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 1,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));
