@@ -19,7 +19,7 @@ export function AudioButton({
   const isPlaying = status === 'playing';
   return (
     <IconButton
-      icon={isPlaying ? 'square' : 'volume-2'}
+      icon={isPlaying ? 'stop-circle' : 'volume-2'}
       label={t(isPlaying ? 'common.stopAudio' : 'common.playAudio')}
       onPress={togglePlayback}
       variant={variant}

@@ -7,12 +7,15 @@ import { useColors, type ColorName } from '@/lib/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Emphasis on the characters from index `start` up to, but not including, `end`. */
+/**
+ * Emphasis on the characters from index `start` up to, but not including, `end`. There is no
+ * underline, because a line below 二 reads as 三.
+ */
 export interface TextHighlight {
   start: number;
   end: number;
-  kind: 'bold' | 'underline';
   color: ColorName;
+  background?: ColorName;
 }
 
 interface RubyTextProps {
@@ -44,11 +47,10 @@ export function RubyText({
 
   function renderCharacter(character: string, index: number) {
     const highlight = highlights.find(({ start, end }) => index >= start && index < end);
-    const isBold = highlight?.kind === 'bold';
-    const underlineColor = highlight?.kind === 'underline' ? highlight.color : 'transparent';
+    const fill = highlight?.background && { backgroundColor: colors[highlight.background] };
     return (
-      <View key={index} style={[styles.character, { borderBottomColor: colors[underlineColor] }]}>
-        <Text size={size} weight={isBold ? 700 : 400} color={isBold ? highlight.color : color}>
+      <View key={index} style={[styles.character, fill]}>
+        <Text size={size} weight={highlight ? 700 : 400} color={highlight?.color ?? color}>
           {character}
         </Text>
       </View>
@@ -90,10 +92,10 @@ export function RubyText({
 }
 
 const styles = StyleSheet.create({
-  sentence: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', rowGap: 2 },
+  sentence: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', rowGap: 4 },
   group: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%' },
   token: { alignItems: 'center', flexShrink: 1 },
   spacedToken: { paddingHorizontal: 2 },
   characters: { flexDirection: 'row', flexWrap: 'wrap' },
-  character: { borderBottomWidth: 2 },
+  character: { borderRadius: 5 },
 });

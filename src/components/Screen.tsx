@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, spacing } from '@/lib/theme';
+import { createStyles, gradients, spacing, type GradientName } from '@/lib/theme';
 
 interface ScreenProps {
   children: ReactNode;
@@ -10,6 +10,8 @@ interface ScreenProps {
   header?: ReactNode;
   /** A full-bleed `Hero` that replaces `header`. It scrolls with the content. */
   hero?: ReactNode;
+  /** The gradient of `hero`, whose color stays behind the status bar once it scrolls away. */
+  heroGradient?: GradientName;
   /** Stays at the bottom and holds the primary action. */
   footer?: ReactNode;
   /** False for content that scrolls by itself, such as a FlashList, or that fills the screen. */
@@ -24,6 +26,7 @@ export function Screen({
   children,
   header,
   hero,
+  heroGradient = 'hero',
   footer,
   isScrollable = true,
   isTab = false,
@@ -32,6 +35,7 @@ export function Screen({
 }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   const bottomInset = isTab ? 0 : insets.bottom;
   const contentBottomInset = footer ? 0 : bottomInset;
 
@@ -42,6 +46,10 @@ export function Screen({
         <ScrollView
           tabIndex={0}
           bounces={!hero}
+          onScroll={
+            hero ? (event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0) : undefined
+          }
+          scrollEventThrottle={50}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.scrollArea, { paddingBottom: contentBottomInset }]}
         >
@@ -54,6 +62,14 @@ export function Screen({
         <View style={[styles.fixedContent, { paddingBottom: contentBottomInset }, contentStyle]}>
           {children}
         </View>
+      )}
+      {isScrolled && (
+        <View
+          style={[
+            styles.statusBarFill,
+            { height: insets.top, backgroundColor: gradients[heroGradient][0] },
+          ]}
+        />
       )}
       {footer && (
         <View
@@ -72,6 +88,7 @@ export function Screen({
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  statusBarFill: { position: 'absolute', top: 0, left: 0, right: 0 },
   scrollArea: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   belowHero: { paddingTop: spacing.lg },

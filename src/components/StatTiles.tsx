@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles, radii, shadows, spacing } from '@/lib/theme';
 
@@ -17,13 +17,22 @@ interface StatTilesProps {
   variant?: 'hero' | 'card';
 }
 
+const NARROW_WIDTH = 360;
+
 export function StatTiles({ statistics, variant = 'hero' }: StatTilesProps) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_WIDTH;
   const isOnHero = variant === 'hero';
   return (
     <Row gap="sm" align="stretch">
       {statistics.map(({ value, label, testID }) => (
-        <View key={label} accessible testID={testID} style={[styles.tile, styles[variant]]}>
+        <View
+          key={label}
+          accessible
+          testID={testID}
+          style={[styles.tile, styles[variant], isNarrow && styles.narrow]}
+        >
           <Text variant="section" size={isOnHero ? 17 : 20} color={isOnHero ? 'onFill' : 'text'}>
             {value}
           </Text>
@@ -44,6 +53,7 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: spacing.sm,
     borderRadius: radii.tile,
   },
+  narrow: { flexBasis: 0, paddingHorizontal: 7 },
   hero: { backgroundColor: colors.fillOverlay },
   card: {
     flexBasis: 0,

@@ -154,6 +154,13 @@ test('recording and transcribing', async ({ app, capture }) => {
   await capture('talk-transcribing');
 });
 
+test('explanations in the meaning language', async ({ app, capture }) => {
+  await app.open('/talk', { account: {}, settings: { meaningLanguage: 'th' } });
+  await startTalk(app, 'free-talk');
+  await sayAnswer(app, { text: '你好，我是叫小明。' });
+  await capture('talk-explained-in-thai');
+});
+
 test('last minute', async ({ app, capture }) => {
   await app.open('/talk', { account: { ...PLUS_ACCOUNT, secondsRemaining: 60 } });
   await startTalk(app);

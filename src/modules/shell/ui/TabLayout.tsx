@@ -45,7 +45,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               <Icon name={icon} size={21} color={color} />
             </View>
             <Text
-              variant="caption"
+              size={11.5}
               weight={isSelected ? 600 : 500}
               color={color}
               numberOfLines={1}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ChoiceRow, RowGroup, Sheet, Text } from '@/components';
+import { Button, Chip, ChoiceRow, Row, RowGroup, Sheet, Text } from '@/components';
 import { useAddWords, useCards } from '@/data/cards';
 import { getWords, useDictionary, type Word } from '@/data/dictionary';
 import { closeScreen } from '@/lib/navigation';
@@ -34,9 +34,15 @@ function WordChoiceSheet({ words, onClose }: { words: Word[]; onClose: () => voi
         />
       }
     >
-      <Text variant="secondary" color="textSecondary">
-        {t('recap.chooseWordsHint')}
-      </Text>
+      <Row>
+        <Text variant="secondary" color="textSecondary" style={{ flex: 1 }}>
+          {t('recap.chooseWordsHint')}
+        </Text>
+        <Chip
+          label={t(excludedIds.length > 0 ? 'recap.chooseAll' : 'recap.chooseNone')}
+          onPress={() => setExcludedIds(excludedIds.length > 0 ? [] : chosenIds)}
+        />
+      </Row>
       <RowGroup>
         {words.map((word) => (
           <ChoiceRow

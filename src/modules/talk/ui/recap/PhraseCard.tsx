@@ -30,16 +30,13 @@ export function PhraseCard({ phrase, targetWordIds }: { phrase: Answer; targetWo
             color="textSecondary"
             isPinyinShown={false}
             opensMeanings={false}
-            highlights={createHighlights(correction.mistakeRanges, 'underline', 'danger')}
+            highlights={createHighlights(correction.mistakeRanges, 'danger', 'dangerSubtle')}
             style={styles.fill}
           />
           <Badge accent="warning" label={t('recap.corrected')} />
         </Row>
       )}
-      <RubyText
-        tokens={correctTokens}
-        highlights={createHighlights(boldRanges, 'bold', 'primary')}
-      />
+      <RubyText tokens={correctTokens} highlights={createHighlights(boldRanges, 'primary')} />
       {phrase.translation !== '' && (
         <Text variant="secondary" color="textSecondary">
           {phrase.translation}

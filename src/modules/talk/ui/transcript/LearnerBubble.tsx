@@ -25,8 +25,8 @@ export function LearnerBubble({ tokens, mistakeRanges, targetWordIds }: LearnerB
         color="onFill"
         pinyinColor="onFill"
         highlights={[
-          ...createHighlights(mistakeRanges, 'underline', 'onFillWarning'),
-          ...createHighlights(findWordRanges(tokens, targetWordIds), 'bold', 'onFill'),
+          ...createHighlights(mistakeRanges, 'black', 'onFillWarning'),
+          ...createHighlights(findWordRanges(tokens, targetWordIds), 'onFill'),
         ]}
       />
     </Bubble>
@@ -48,9 +48,7 @@ export function CorrectionBubble({ answer }: { answer: Answer }) {
           tokens={correction.tokens}
           size={18}
           isPinyinShown={isPinyinShown}
-          highlights={
-            isMandarin ? createHighlights(correction.changedRanges, 'bold', 'primary') : []
-          }
+          highlights={isMandarin ? createHighlights(correction.changedRanges, 'primary') : []}
         />
         {explanation !== '' && (
           <Text variant="secondary" color="warning">

@@ -43,7 +43,8 @@ export function AudioPillButton({
   const { t } = useTranslation();
   const { status, togglePlayback } = useAudio(source);
   const playingProps =
-    status !== 'idle' && ({ icon: 'square', accessibilityLabel: t('common.stopAudio') } as const);
+    status !== 'idle' &&
+    ({ icon: 'stop-circle', accessibilityLabel: t('common.stopAudio') } as const);
   return <PillButton {...pillProps} {...playingProps} onPress={togglePlayback} />;
 }
 

@@ -38,7 +38,7 @@ export function TutorBubble({ talkId, turnId, reply, targetWordIds }: TutorBubbl
       <RubyText
         tokens={reply.tokens}
         isPinyinShown={isPinyinShown}
-        highlights={createHighlights(targetRanges, 'underline', 'progressFill')}
+        highlights={createHighlights(targetRanges, 'primary')}
       />
       {(translation !== '' || englishText !== '') && <View style={styles.divider} />}
       {translation !== '' && (
