@@ -10,6 +10,7 @@ export const CREDIT_GROUPS = [
   'traditionalForms',
   'strokes',
   'hanViet',
+  'tones',
   'fonts',
 ] as const;
 
@@ -71,6 +72,28 @@ export const CREDITS: Record<(typeof CREDIT_GROUPS)[number], Credit[]> = {
       name: 'hanviet-pinyin-words',
       attribution: '© 2024 Phong Phan · MIT',
       url: 'https://github.com/ph0ngp/hanviet-pinyin-words',
+    },
+  ],
+  tones: [
+    {
+      name: 'SwiftF0',
+      attribution: 'Lars Nieradzik · MIT',
+      url: 'https://github.com/lars76/swift-f0',
+    },
+    {
+      name: 'ONNX Runtime',
+      attribution: 'Microsoft · MIT',
+      url: 'https://github.com/microsoft/onnxruntime',
+    },
+    {
+      name: 'mp3-chinese-pinyin-sound',
+      attribution: 'Unlicense',
+      url: 'https://github.com/davinfifield/mp3-chinese-pinyin-sound',
+    },
+    {
+      name: 'gcin-voice',
+      attribution: 'Edward Der-Hua Liu · LGPL 3; ChionMeilin, Chu Lo · CC BY 3.0',
+      url: 'https://packages.debian.org/stable/gcin-voice',
     },
   ],
   fonts: [

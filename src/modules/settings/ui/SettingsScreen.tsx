@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { LanguageRow, ListRow, RowGroup, Screen, ScreenHeader, Text } from '@/components';
 import { useUserId } from '@/data/account';
 import { APP_VERSION } from '@/lib/app-version';
+import { SubscriptionRow } from '@/modules/billing';
+import { DailyCapRow, ReminderRows } from '@/modules/practice';
 import { SyncRow } from '@/modules/sync';
 
 import { DeleteAccountRow, ResetRow, SignOutRow } from './AccountActionRows';
@@ -23,7 +25,14 @@ export function SettingsScreen() {
   return (
     <Screen testID="settings-screen" header={<ScreenHeader title={t('common.settings')} />}>
       <AccountHero />
-      <RowGroup>{isSignedIn && <SyncRow />}</RowGroup>
+      <RowGroup>
+        <SubscriptionRow />
+        {isSignedIn && <SyncRow />}
+      </RowGroup>
+      <RowGroup title={t('settings.groups.study')}>
+        <DailyCapRow />
+        <ReminderRows />
+      </RowGroup>
       <RowGroup title={t('settings.groups.app')}>
         <LanguageRow purpose="interface" />
         <LanguageRow purpose="meaning" />
