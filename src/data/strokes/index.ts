@@ -1,3 +1,4 @@
+export * from './geometry';
 export * from './loaders';
 export * from './queries';
 export * from './types';

@@ -1,17 +1,11 @@
-import type { Point, Stroke } from '@/data/strokes/types';
+import { calculatePathLength } from '@/data/strokes/geometry';
+import type { Stroke } from '@/data/strokes/types';
 
 const BASE_DURATION_MS = 220;
 const DURATION_PER_UNIT_MS = 0.45;
 
-export function calculateMedianLength(median: readonly Point[]): number {
-  return median.reduce((length, [x, y], index) => {
-    const [previousX, previousY] = median[index - 1] ?? [x, y];
-    return length + Math.hypot(x - previousX, y - previousY);
-  }, 0);
-}
-
 export function calculateStrokeDurationMs(stroke: Stroke): number {
-  return Math.round(BASE_DURATION_MS + calculateMedianLength(stroke.median) * DURATION_PER_UNIT_MS);
+  return Math.round(BASE_DURATION_MS + calculatePathLength(stroke.median) * DURATION_PER_UNIT_MS);
 }
 
 /** One stroke of a word. `strokeNumber` counts from 1 within its character. */

@@ -1,6 +1,6 @@
 import type { Word } from '@/data/dictionary/types';
 
-import { extractHanCharacters } from './characters';
+import { extractHanCharacters } from '@/lib/han-characters';
 
 /** Returns the other words that contain `character`, lowest level first. */
 export function findWordsWithCharacter(

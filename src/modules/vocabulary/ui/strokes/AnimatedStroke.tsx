@@ -7,10 +7,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import { ClipPath, Defs, G, Path } from 'react-native-svg';
 
-import type { Stroke } from '@/data/strokes';
+import { calculatePathLength, formatPath, type Stroke } from '@/data/strokes';
 import { useColors, type ColorName } from '@/lib/theme';
 
-import { calculateMedianLength, calculateStrokeDurationMs } from '../../logic/stroke-timeline';
+import { calculateStrokeDurationMs } from '../../logic/stroke-timeline';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -26,7 +26,7 @@ interface AnimatedStrokeProps {
 export function AnimatedStroke({ stroke, color = 'progressFill' }: AnimatedStrokeProps) {
   const colors = useColors();
   const clipId = `stroke${useId().replace(/\W/g, '')}`;
-  const length = calculateMedianLength(stroke.median);
+  const length = calculatePathLength(stroke.median);
   const duration = calculateStrokeDurationMs(stroke);
   const progress = useSharedValue(0);
   const animatedProps = useAnimatedProps(() => ({
@@ -45,7 +45,7 @@ export function AnimatedStroke({ stroke, color = 'progressFill' }: AnimatedStrok
         </ClipPath>
       </Defs>
       <AnimatedPath
-        d={`M${stroke.median.map((point) => point.join(' ')).join('L')}`}
+        d={formatPath(stroke.median)}
         clipPath={`url(#${clipId})`}
         fill="none"
         stroke={colors[color]}

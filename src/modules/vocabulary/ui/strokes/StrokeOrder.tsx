@@ -8,7 +8,7 @@ import { useStrokes, type Stroke } from '@/data/strokes';
 import { spacing } from '@/lib/theme';
 
 import { useStrokePlayback } from '../../data/use-stroke-playback';
-import { extractUniqueCharacters } from '../../logic/characters';
+import { extractUniqueCharacters } from '@/lib/han-characters';
 import { countCompletedStrokes, createTimeline } from '../../logic/stroke-timeline';
 import { AnimatedStroke } from './AnimatedStroke';
 import { CharacterGrid } from './CharacterGrid';

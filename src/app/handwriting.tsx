@@ -1,0 +1,1 @@
+export { HandwritingScreen as default } from '@/modules/handwriting';

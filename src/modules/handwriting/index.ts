@@ -1,0 +1,1 @@
+export { HandwritingScreen } from './ui/HandwritingScreen';
