@@ -78,7 +78,7 @@ export function ActiveTalk({ talk, onFinished }: ActiveTalkProps) {
             testID="rejected-clip"
           />
         )}
-        {state.failedTurnCount >= FAILED_TURN_COUNT_TO_OFFER_END && (
+        {isAnswerOpen && state.failedTurnCount >= FAILED_TURN_COUNT_TO_OFFER_END && (
           <Notice
             message={t('talk.repeatedFailure')}
             testID="repeated-failure"

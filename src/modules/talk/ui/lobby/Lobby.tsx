@@ -54,9 +54,10 @@ export function Lobby({ profile }: { profile: Profile }) {
               message={t('talk.minutesReturn', { date: formatDate(resetsAt) })}
             />
           )}
+          {!isOnline && <Notice icon="wifi-off" message={t('talk.needsConnection')} />}
           <Button
-            icon={isOnline ? 'mic' : 'wifi-off'}
-            label={t(isOnline ? 'talk.start' : 'talk.needsConnection')}
+            icon="mic"
+            label={t('talk.start')}
             onPress={start.requestStart}
             isLoading={start.isStarting}
             isDisabled={!isOnline || (hasNoMinutes && tier === 'ultimate')}
