@@ -76,7 +76,7 @@ export async function selectDirtyCards(
   limit: number,
 ): Promise<(StoredCard & { mergeId: number | null })[]> {
   const rows = await executor.select<CardRow & { mergeId: number | null }>(
-    `SELECT ${SELECTED_FIELDS}, merge_id AS mergeId FROM cards
+    `SELECT ${SELECTED_FIELDS}, merge_id AS mergeId FROM cards INDEXED BY dirty_cards
      WHERE owner_id = ? AND is_dirty LIMIT ?`,
     [ownerId, limit],
   );
@@ -85,7 +85,7 @@ export async function selectDirtyCards(
 
 export async function countDirtyCards(executor: SqlExecutor, ownerId: string): Promise<number> {
   const [row] = await executor.select<{ rowCount: number }>(
-    'SELECT count(*) AS rowCount FROM cards WHERE owner_id = ? AND is_dirty',
+    'SELECT count(*) AS rowCount FROM cards INDEXED BY dirty_cards WHERE owner_id = ? AND is_dirty',
     [ownerId],
   );
   return row?.rowCount ?? 0;
@@ -99,15 +99,18 @@ export function copyGuestCards(
   return executor.run(COPY_SQL, [copy.targetOwnerId, copy.mergeId, copy.sourceOwnerId]);
 }
 
-export function clearMergeIds(
+/** Ends the merge of each uploaded card, and marks it clean unless it has been edited since. */
+export function markCardsSent(
   executor: SqlExecutor,
   ownerId: string,
-  wordIds: readonly string[],
+  sentCards: readonly StoredCard[],
 ): Promise<void> {
+  const stampsByWordId = Object.fromEntries(sentCards.map((card) => [card.wordId, card.updatedAt]));
   return executor.run(
-    `UPDATE cards SET merge_id = NULL
-     WHERE owner_id = ? AND word_id IN (SELECT value FROM json_each(?)) AND merge_id IS NOT NULL`,
-    [ownerId, JSON.stringify(wordIds)],
+    `UPDATE cards
+     SET merge_id = NULL, is_dirty = (word_id, updated_at) NOT IN (SELECT key, value FROM json_each(?1))
+     WHERE owner_id = ?2 AND word_id IN (SELECT key FROM json_each(?1))`,
+    [JSON.stringify(stampsByWordId), ownerId],
   );
 }
 

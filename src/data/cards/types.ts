@@ -19,7 +19,7 @@ export interface StoredCard extends ReviewCard {
   firstReviewedAt: number | null;
   /** A tombstone: the word is out of study, and adding it again restores this schedule. */
   isRemoved: boolean;
-  /** True until the server has acknowledged this version. */
+  /** True until the server has acknowledged this version. Only the database's value is current. */
   isDirty: boolean;
 }
 

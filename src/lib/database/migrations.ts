@@ -20,6 +20,7 @@ export const MIGRATIONS: string[] = [
     merge_id INTEGER,
     PRIMARY KEY (owner_id, word_id)
   ) WITHOUT ROWID;
+  CREATE INDEX dirty_cards ON cards (owner_id) WHERE is_dirty;
   CREATE TABLE review_logs (
     id TEXT NOT NULL,
     owner_id TEXT NOT NULL,

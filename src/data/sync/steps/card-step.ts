@@ -1,7 +1,7 @@
 import {
-  clearMergeIds,
   copyGuestCards,
   countDirtyCards,
+  markCardsSent,
   selectCards,
   selectDirtyCards,
 } from '@/data/cards/card-table';
@@ -24,8 +24,8 @@ async function selectLocalCards(transaction: SqlExecutor, userId: string, cards:
 }
 
 /** Returns what the device keeps once the server has answered `sent` with `stored`. */
-function acknowledgeCard(local: StoredCard, sent: StoredCard, stored: ServerCard): StoredCard {
-  if (local.updatedAt === sent.updatedAt) return { ...local, ...stored, isDirty: false };
+function applyCorrection(local: StoredCard, sent: StoredCard, stored: ServerCard): StoredCard {
+  if (!local.isDirty) return { ...local, ...stored };
   // Edited during the upload. A merge restamps its winner, and the edit must stay the later one.
   const isRestamped = stored.reps === sent.reps && stored.dueAt === sent.dueAt;
   const updatedAt = isRestamped ? Math.max(local.updatedAt, stored.updatedAt + 1) : local.updatedAt;
@@ -45,11 +45,11 @@ function uploadCards(context: SyncContext): Promise<void> {
       context.recordReceipt('cards', receipt);
       const storedCards = indexByWordId(receipt.cards);
       await context.writeCards(async (transaction) => {
-        const localCards = await selectLocalCards(transaction, userId, sentCards);
-        await clearMergeIds(transaction, userId, [...localCards.keys()]);
+        await markCardsSent(transaction, userId, sentCards);
+        const localCards = await selectLocalCards(transaction, userId, receipt.cards);
         return sentCards.flatMap((sent) => {
-          const local = localCards.get(sent.wordId);
-          return local ? acknowledgeCard(local, sent, storedCards.get(sent.wordId) ?? sent) : [];
+          const [local, stored] = [localCards.get(sent.wordId), storedCards.get(sent.wordId)];
+          return local && stored ? applyCorrection(local, sent, stored) : [];
         });
       });
     },
