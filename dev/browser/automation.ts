@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { openDatabaseAsync } from 'expo-sqlite';
 
 import { updateSettings } from '@/lib/settings';
 
@@ -8,6 +9,7 @@ const automation = {
   updateSettings,
   updateDevSettings,
   navigate: (path: string) => router.navigate(path),
+  queryDatabase: async (sql: string) => (await openDatabaseAsync('kailiao.db')).getAllAsync(sql),
   /** The audio that has started to play, oldest first. */
   playedAudio: [] as { uri: string; durationSeconds: number; rate: number }[],
 };
