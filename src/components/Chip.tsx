@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { createStyles, MINIMUM_TARGET_SIZE, radii, spacing } from '@/lib/theme';
@@ -38,11 +38,24 @@ export function Chip({ label, onPress, isSelected, icon, testID }: ChipProps) {
   );
 }
 
+interface ChipRowProps {
+  children: ReactNode;
+  /** Scrolls to the last chips, for a selection among them. */
+  isAtEnd?: boolean;
+}
+
 /** A line of chips that scrolls sideways, to the edges of a padded screen. */
-export function ChipRow({ children }: { children: ReactNode }) {
+export function ChipRow({ children, isAtEnd = false }: ChipRowProps) {
   const styles = useStyles();
+  const scrollerRef = useRef<ScrollView>(null);
+  const revealEnd = useCallback(() => {
+    if (isAtEnd) scrollerRef.current?.scrollToEnd();
+  }, [isAtEnd]);
+  useEffect(revealEnd, [revealEnd]);
   return (
     <ScrollView
+      ref={scrollerRef}
+      onContentSizeChange={revealEnd}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}

@@ -21,7 +21,7 @@ function CourseBrowser({ progress }: { progress: Progress }) {
   return (
     <>
       <View role="radiogroup" aria-label={t('lessons.levels')} style={styles.levels}>
-        <ChipRow>
+        <ChipRow isAtEnd={HSK3_LEVELS.indexOf(currentLevel) > HSK3_LEVELS.length / 2}>
           {HSK3_LEVELS.map((level) => (
             <Chip
               key={level}

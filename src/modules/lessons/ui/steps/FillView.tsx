@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, RubyText, Text } from '@/components';
+import { findWordRanges } from '@/lib/text-token';
 import { spacing } from '@/lib/theme';
 import { AnswerFeedback, QuizOptions } from '@/modules/practice';
 import { ExampleSentence } from '@/modules/vocabulary';
@@ -11,7 +12,8 @@ import type { FillStep } from '../../logic/steps';
 import { Instruction } from './Instruction';
 import { StepScreen, type StepProps } from './StepScreen';
 
-const BLANK_TOKEN = { text: '（　　）', pinyin: '', wordId: null };
+/** Two ideographic spaces, whatever the length of the hidden word. */
+const BLANK_TOKEN = { text: '\u3000\u3000', pinyin: '', wordId: 'blank' };
 
 export function FillView({ step, attempt, onComplete }: StepProps<FillStep>) {
   const { t } = useTranslation();
@@ -20,6 +22,9 @@ export function FillView({ step, attempt, onComplete }: StepProps<FillStep>) {
   const isAnswered = selectedWordId !== null;
   const isCorrect = selectedWordId === question.word.id;
   const tokens = example.tokens.map((token, index) => (index === blankIndex ? BLANK_TOKEN : token));
+  const highlights = findWordRanges(tokens, [BLANK_TOKEN.wordId]).map(
+    (range) => ({ ...range, kind: 'underline', color: 'primary' }) as const,
+  );
 
   return (
     <StepScreen
@@ -42,7 +47,7 @@ export function FillView({ step, attempt, onComplete }: StepProps<FillStep>) {
             <ExampleSentence example={example} />
           ) : (
             <View style={styles.sentence}>
-              <RubyText tokens={tokens} size={24} opensMeanings={false} />
+              <RubyText tokens={tokens} highlights={highlights} size={24} opensMeanings={false} />
               <Text color="textSecondary">{example.translation}</Text>
             </View>
           )}
