@@ -1,0 +1,156 @@
+import { SAMPLE_PROFILE } from '@dev/api/routes/account';
+import { getCorrectPresses } from '@tests/support/lesson-answers';
+import { advanceTime, renderApp } from '@tests/support/render-app';
+import { createTestServices } from '@tests/support/test-services';
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { createRandom } from '@/lib/random';
+
+const MINUTE_MS = 60_000;
+
+async function press(testId) {
+  const elements = await screen.findAllByTestId(testId);
+  fireEvent.press(elements.find((element) => !element.props.accessibilityState?.disabled));
+  await advanceTime(0);
+}
+
+function listTestIds() {
+  return screen.getAllByTestId(/./).map((element) => element.props.testID);
+}
+
+/** Answers correctly until one of `endIds` is on screen, and returns every test id it saw. */
+async function playUntil(...endIds) {
+  const seenIds = [];
+  for (let ids = listTestIds(); !endIds.some((id) => ids.includes(id)); ids = listTestIds()) {
+    seenIds.push(...ids);
+    for (const testId of await getCorrectPresses(ids)) await press(testId);
+    await press('continue');
+  }
+  return seenIds;
+}
+
+async function startLesson(options = {}) {
+  const app = await renderApp({ url: '/lessons/1-hello', ...options });
+  await screen.findByTestId('start-lesson');
+  const randomSpy = jest.spyOn(Math, 'random').mockImplementation(createRandom(1));
+  await press('start-lesson');
+  randomSpy.mockRestore();
+  return app;
+}
+
+function selectScores({ runtime }) {
+  return runtime.database.select('SELECT correct_count, word_count FROM lesson_completions');
+}
+
+function createPlusOptions(remainingMs) {
+  const expiresAt = new Date(Date.now() + remainingMs).toISOString();
+  const entitlement = { ...SAMPLE_PROFILE.entitlement, tier: 'plus', expiresAt };
+  return { isSignedIn: true, handlers: { 'GET /me': () => ({ ...SAMPLE_PROFILE, entitlement }) } };
+}
+
+describe('the lock', () => {
+  test('the fourth lesson has the Plus badge and opens the Paywall', async () => {
+    await renderApp({ url: '/lessons' });
+    expect(await screen.findByTestId('lesson-1-numbers')).not.toHaveTextContent(/Plus/);
+    expect(screen.getByTestId('lesson-1-family')).toHaveTextContent(/Plus/);
+
+    await press('lesson-1-family');
+
+    expect(await screen.findByTestId('paywall-screen')).toBeOnTheScreen();
+  });
+
+  test('a link opens the Paywall once the subscription has expired', async () => {
+    await renderApp({ url: '/lessons/1-family', ...createPlusOptions(-MINUTE_MS) });
+
+    expect(await screen.findByTestId('paywall-screen')).toBeOnTheScreen();
+  });
+
+  test('a lesson outlasts the subscription that opened it', async () => {
+    await startLesson({ url: '/lessons/1-family', ...createPlusOptions(2 * MINUTE_MS) });
+
+    await advanceTime(5 * MINUTE_MS);
+
+    expect(screen.getByTestId('step-teach')).toBeOnTheScreen();
+  });
+});
+
+test('an unknown lesson id is not found', async () => {
+  await renderApp({ url: '/lessons/constructor' });
+
+  expect(await screen.findByTestId('not-found-view')).toBeOnTheScreen();
+});
+
+test('the note is in the meaning language and the title in the interface language', async () => {
+  const settings = { interfaceLanguage: 'en', meaningLanguage: 'es' };
+  await renderApp({ url: '/lessons/1-hello', settings });
+
+  expect(await screen.findByTestId('grammar-note')).toHaveTextContent(/¿Cómo estás\?/);
+  expect(screen.getByText('Saying hello')).toBeOnTheScreen();
+});
+
+test('a finished lesson stores its score and puts its words into study', async () => {
+  const app = await startLesson();
+  await playUntil('step-question');
+  const [correctId] = await getCorrectPresses(listTestIds());
+  await press(listTestIds().find((id) => id.startsWith('option-') && id !== correctId));
+  await press('continue');
+
+  const seenIds = await playUntil('lesson-summary');
+
+  expect(seenIds).toContain('retry-badge');
+  expect(await selectScores(app)).toEqual([{ correct_count: 11, word_count: 12 }]);
+  expect(app.runtime.cards.store.getState().cardsByWordId.size).toBe(12);
+  await press('open-next-lesson');
+  expect(await screen.findByText(/your name/)).toBeOnTheScreen();
+});
+
+test('a failed save is shown and can be repeated', async () => {
+  const app = await startLesson();
+  jest.spyOn(app.runtime.cards, 'addWords').mockRejectedValueOnce(new Error('disk full'));
+  await playUntil('error-view');
+
+  await press('retry');
+
+  expect(await screen.findByTestId('lesson-summary')).toBeOnTheScreen();
+  expect(await selectScores(app)).toEqual([{ correct_count: 12, word_count: 12 }]);
+});
+
+test('offline, no question needs audio that is not cached', async () => {
+  const services = createTestServices();
+  services.connectivity.setIsOnline(false);
+  await startLesson({ services });
+
+  const seenIds = await playUntil('lesson-summary');
+
+  expect(seenIds.filter((id) => id === 'step-question')).toHaveLength(12);
+  expect(seenIds).not.toContain('audio-to-hanzi');
+});
+
+test('skipping audio replaces the listening question', async () => {
+  await startLesson();
+  await playUntil('audio-to-hanzi');
+
+  await press('skip-audio');
+
+  expect(screen.getByTestId('meaning-to-hanzi')).toBeOnTheScreen();
+});
+
+test('leaving a lesson that Home opened asks first and stores nothing', async () => {
+  const app = await renderApp();
+  await press('lesson-1-hello');
+  await press('start-lesson');
+
+  await press('close-screen');
+  await press('confirm');
+
+  expect(await screen.findByTestId('home-screen')).toBeOnTheScreen();
+  expect(await selectScores(app)).toEqual([]);
+});
+
+test('leaving a lesson that a link opened asks first', async () => {
+  await startLesson();
+
+  await press('close-screen');
+
+  expect(await screen.findByTestId('confirm')).toBeOnTheScreen();
+});
