@@ -1,5 +1,5 @@
-import { answerQuestion, gradeFlashcard } from '../browser/practice-steps';
 import { expect, test } from './capture';
+import { answerQuestion, gradeFlashcard } from '../browser/practice-steps';
 
 const DAY_MS = 86_400_000;
 
@@ -67,6 +67,9 @@ test('progress', async ({ app, capture }) => {
     await app.tap('close-screen');
   }
   await capture('progress');
+  await capture('progress-forecast', {
+    prepare: () => app.get('forecast').scrollIntoViewIfNeeded(),
+  });
   await capture('progress-levels', {
     prepare: () => app.get('level-hsk3-3').scrollIntoViewIfNeeded(),
   });

@@ -7,8 +7,8 @@ import { saveReview, undoReview } from '@/data/cards/reviews';
 import { createStampClock } from '@/data/cards/stamp-clock';
 import { createDatabase, MIGRATIONS } from '@/lib/database';
 
-import { scheduleCard } from '../logic/scheduler';
 import { countStreakDays } from './streak';
+import { scheduleCard } from '../logic/scheduler';
 
 const NOW = new Date(2026, 2, 18, 9).getTime();
 let database;

@@ -9,12 +9,12 @@ import { useServices } from '@/lib/services';
 import { useSettings } from '@/lib/settings';
 import { useNow } from '@/lib/use-now';
 
-import { buildQueue, type ReviewQueue } from '../logic/queue';
 import { useFocusedCards } from './use-focused-cards';
+import { buildQueue, type ReviewQueue } from '../logic/queue';
 
 const FIRST_LIST_ID = 'hsk3-1';
 
-interface LiveQueue extends ReviewQueue {
+export interface LiveQueue extends ReviewQueue {
   /** False while no word is in study. */
   hasCards: boolean;
   /** The time for which the queue was built. */

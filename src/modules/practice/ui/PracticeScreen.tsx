@@ -19,9 +19,9 @@ import {
 } from '@/components';
 import { useFormatters } from '@/lib/i18n';
 
-import { openSession } from '../data/use-queue';
 import { useStreakStatistic } from './use-streak-statistic';
 import { useToday } from './use-today';
+import { openSession } from '../data/use-queue';
 
 const MODES = [
   { mode: 'flashcard', icon: 'copy', accent: 'primary' },

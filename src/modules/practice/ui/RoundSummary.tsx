@@ -5,13 +5,13 @@ import { getWords, useDictionary } from '@/data/dictionary';
 import { useFormatters } from '@/lib/i18n';
 import { closeScreen } from '@/lib/navigation';
 
-import { useQueue } from '../data/use-queue';
-import type { RoundControls } from '../data/use-round';
-import { summarizeRound } from '../logic/round';
 import { ExerciseSummary } from './ExerciseSummary';
 import { UndoButton } from './UndoButton';
 import { useScheduleText } from './use-schedule-text';
 import { useStreakStatistic } from './use-streak-statistic';
+import { useQueue } from '../data/use-queue';
+import type { RoundControls } from '../data/use-round';
+import { summarizeRound } from '../logic/round';
 
 interface RoundSummaryProps {
   controls: RoundControls;

@@ -10,10 +10,10 @@ import { useSyncPause } from '@/data/sync';
 import { shuffleItems } from '@/lib/random';
 import { useSettings } from '@/lib/settings';
 
+import { EmptyQueue } from './EmptyQueue';
 import { useRound } from '../data/use-round';
 import { buildQueue } from '../logic/queue';
 import { createRound, ROUND_SIZES, type Round } from '../logic/round';
-import { EmptyQueue } from './EmptyQueue';
 import { FlashcardStep } from './flashcard/FlashcardStep';
 import { QuizStep } from './quiz/QuizStep';
 import { RoundSummary } from './RoundSummary';

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components';
 
-import { openSession, useQueue, useStartFirstList } from '../data/use-queue';
-import { estimateMinutes, type ReviewQueue } from '../logic/queue';
 import { useScheduleText } from './use-schedule-text';
+import { openSession, useQueue, useStartFirstList, type LiveQueue } from '../data/use-queue';
+import { estimateMinutes } from '../logic/queue';
 
 interface Today {
-  queue: ReviewQueue;
+  queue: LiveQueue;
   /** One line on the work that is done or left. */
   detail: string;
   action: ButtonProps;

@@ -9,10 +9,10 @@ import { useNow } from '@/lib/use-now';
 import { DueCard, useStreakStatistic } from '@/modules/practice';
 import { calculateListProgress } from '@/modules/vocabulary';
 
-import { buildForecast } from '../logic/forecast';
 import { ForecastChart } from './ForecastChart';
 import { LevelProgress } from './LevelProgress';
 import { ReviewCalendar } from './ReviewCalendar';
+import { buildForecast } from '../logic/forecast';
 
 export function ProgressScreen() {
   const { t } = useTranslation();
