@@ -1,10 +1,11 @@
 # Runs against the dev entry point, whose store is a fake.
 appId: app.kailiao
+name: Sign in from the Paywall, buy Ultimate and see it in Settings
 ---
 - launchApp:
     clearState: true
 - tapOn:
-    id: finish-first-run
+    id: complete-first-run
 - openLink: kailiao://paywall?reason=practice-test
 - tapOn:
     id: segment-monthly

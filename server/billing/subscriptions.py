@@ -11,7 +11,7 @@ from billing.app_store.payloads import (
     TransactionPayload,
     verify_payload,
 )
-from billing.models import AllowanceUsage, StoreNotification, StoreSubscription
+from billing.models import StoreNotification, StoreSubscription
 from billing.services import charge_allowance
 from billing.store_records import rebuild_entitlements, record_renewal, record_transaction
 from config.errors import ApiError, ErrorCode
@@ -43,7 +43,8 @@ def apply_notification(*, signed_payload: str) -> None:
     _, is_new = StoreNotification.objects.get_or_create(id=notification.notification_uuid)
     if not is_new:
         return
-    buyer = User.objects.filter(id=payload.app_account_token, is_active=True).first()
+    token = payload.app_account_token
+    buyer = User.objects.filter(id=token, is_active=True).first() if token else None
     subscription = lock_subscription(payload.original_transaction_id, buyer=buyer)
     if subscription is None:
         return
@@ -74,12 +75,11 @@ def release_subscriptions(*, user: User) -> None:
     The subscriber can then restore them in a new account. Refunds and this month's usage stay
     with the subscription, so that deleting an account undoes neither.
     """
-    period_start = get_allowance(user=user, now=timezone.now()).period_start
-    usage = AllowanceUsage.objects.filter(user=user, period_start=period_start).first()
+    allowance = get_allowance(user=user, now=timezone.now())
     StoreSubscription.objects.filter(user=user).update(
         user=None,
-        carried_period_start=period_start,
-        carried_seconds=usage.seconds_used if usage else 0,
+        carried_period_start=allowance.period_start,
+        carried_seconds=allowance.monthly_seconds - allowance.remaining_seconds,
     )
 
 

@@ -16,6 +16,7 @@ test('paywall offers', async ({ app, capture }) => {
 
   await app.updateDevSettings({ storeBehavior: 'unsupported' });
   await app.tap('retry');
+  await expect(app.get('notice-unsupported')).toBeVisible();
   await capture('paywall-unsupported');
 });
 
@@ -28,6 +29,7 @@ test('paywall purchase', async ({ app, capture }) => {
   await app.updateDevSettings({ isOffline: false });
 
   await app.tap('restore-purchases');
+  await expect(app.get('notice-nothing-to-restore')).toBeVisible();
   await capture('paywall-nothing-to-restore');
 
   for (const [storeBehavior, notice] of [
@@ -75,5 +77,6 @@ test('subscriber', async ({ app, capture }) => {
   await app.page.goto('/settings');
   await expect(app.get('subscription-row')).toContainText('Ultimate');
   await app.tap('subscription-row');
+  await expect(app.getText('90 of 150 minutes left')).toBeVisible();
   await capture('subscription-sheet');
 });

@@ -4,7 +4,6 @@ from uuid import uuid4
 import pytest
 from django.db import connection
 
-from account_deletion.services import delete_account
 from billing.tests.store import (
     build_transaction,
     revoke_transaction,
@@ -21,9 +20,9 @@ def assert_conflict(subscriber, transaction):
     assert subscriber.get_tier() == "free"
 
 
-def purge_account(user):
-    delete_account(user_id=user.id)
-    user.delete()
+def purge_account(subscriber):
+    assert subscriber.create_client(subscriber.user).delete("/account").status_code == 204
+    subscriber.user.delete()
 
 
 def test_transaction_bought_for_another_account_grants_nothing(subscriber, other_subscriber):
@@ -62,7 +61,7 @@ def test_simultaneous_claims_give_one_owner(subscriber, other_subscriber):
 def test_deleted_account_subscription_moves_with_its_usage(subscriber, other_subscriber):
     transaction = subscriber.buy_plan()
     spend_allowance(subscriber.user, remaining_seconds=100)
-    purge_account(subscriber.user)
+    purge_account(subscriber)
 
     entitlement = other_subscriber.post_transaction(sign_payload(transaction)).json()
 
@@ -72,7 +71,7 @@ def test_deleted_account_subscription_moves_with_its_usage(subscriber, other_sub
 def test_deleting_the_account_does_not_undo_a_refund(subscriber, other_subscriber, clock):
     transaction = subscriber.buy_plan()
     signed_before_refund = sign_payload(transaction)
-    purge_account(subscriber.user)
+    purge_account(subscriber)
     clock.shift(60)
     send_notification(revoke_transaction(transaction))
 

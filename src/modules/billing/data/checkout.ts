@@ -1,8 +1,8 @@
 import { hasErrorCode, type ApiClient } from '@/lib/api';
 import type { Billing, PaidTier, Plan } from '@/lib/services';
 
-import { getEntitlementPlan, getPlanChange } from '../logic/plans';
 import { deliverTransaction, deliverTransactions } from './delivery';
+import { getEntitlementPlan, getPlanChange } from '../logic/plans';
 
 export interface CheckoutContext {
   billing: Billing;
@@ -12,7 +12,7 @@ export interface CheckoutContext {
 
 export type CheckoutOutcome =
   | { status: 'activated'; source: 'purchase' | 'restore'; tier: PaidTier }
-  // The store has not approved `plan` yet, or the server has not heard of it yet.
+  // The store has not approved `plan` yet, or the server has not recorded it yet.
   | { status: 'pending' | 'undelivered'; plan: Plan }
   | { status: 'cancelled' | 'scheduled' | 'nothing-to-restore' };
 

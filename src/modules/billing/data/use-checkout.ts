@@ -4,10 +4,10 @@ import { useApi, useUserId } from '@/data/account';
 import { openSignIn } from '@/lib/navigation';
 import { useServices, type Plan } from '@/lib/services';
 
-import { isSamePlan } from '../logic/plans';
 import { purchasePlan, restorePurchases, type CheckoutOutcome } from './checkout';
 import { useProfileRefresh } from './use-profile-refresh';
 import { useTransactionDelivery } from './use-transaction-delivery';
+import { isSamePlan } from '../logic/plans';
 
 export type CheckoutRequest = { kind: 'purchase'; plan: Plan } | { kind: 'restore' };
 

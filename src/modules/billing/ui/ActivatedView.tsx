@@ -8,8 +8,8 @@ import { closeScreen } from '@/lib/navigation';
 import type { PaidTier } from '@/lib/services';
 import { spacing } from '@/lib/theme';
 
-import { TIERS } from '../logic/plans';
 import { TierBenefits } from './TierBenefits';
+import { TIERS } from '../logic/plans';
 
 interface ActivatedViewProps {
   tier: PaidTier;

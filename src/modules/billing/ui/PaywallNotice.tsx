@@ -2,7 +2,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice } from '@/components';
+import { useUserId } from '@/data/account';
 import { ApiError, getErrorMessage } from '@/lib/api';
+import { openSignIn } from '@/lib/navigation';
 import { useIsOnline, type Offer } from '@/lib/services';
 
 import type { CheckoutState } from '../data/use-checkout';
@@ -36,14 +38,24 @@ interface PaywallNoticeProps {
   offers: UseQueryResult<Offer[]>;
 }
 
-/** Says what the last attempt came to, or why none can be made. */
+/** Shows the outcome of the last attempt, or the reason that none is possible. */
 export function PaywallNotice({ state, offers }: PaywallNoticeProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isGuest = useUserId() === null;
 
-  // A learner who may have paid hears about that first.
+  // A learner who may have paid is told about that purchase first.
   if ('plan' in state) return <NamedNotice name={state.status} />;
-  if (offers.data?.length === 0) return <NamedNotice name="unsupported" />;
+  if (offers.data?.length === 0) {
+    return (
+      <>
+        <NamedNotice name="unsupported" />
+        {isGuest && (
+          <Button variant="premium" label={t('common.signIn')} onPress={() => openSignIn()} />
+        )}
+      </>
+    );
+  }
   if (!isOnline) return <NamedNotice name="offline" />;
   if (offers.isLoadingError) {
     return (

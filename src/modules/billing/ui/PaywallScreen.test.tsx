@@ -61,6 +61,16 @@ describe('offers', () => {
     expect(screen.queryByTestId('purchase')).toBeNull();
   });
 
+  test('a guest on a device without a store can sign in to a subscription', async () => {
+    services.billing.getOffers.mockResolvedValue([]);
+    await openPaywall({ isSignedIn: false, current: SAMPLE_ENTITLEMENT });
+
+    fireEvent.press(screen.getByText('Sign in'));
+    await press('sign-in-with-apple');
+
+    expect(screen.getByText('Renews on Jan 31, 2099')).toBeOnTheScreen();
+  });
+
   test('an unavailable store can be retried', async () => {
     services.billing.getOffers.mockRejectedValueOnce(new Error('network'));
     await openPaywall();

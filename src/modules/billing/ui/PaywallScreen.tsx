@@ -5,9 +5,6 @@ import { Screen, Skeleton } from '@/components';
 import { useActiveEntitlement, useIsTierLoading } from '@/data/account';
 import type { Plan } from '@/lib/services';
 
-import { useCheckout } from '../data/use-checkout';
-import { useOffers } from '../data/use-offers';
-import { findOffer, getDefaultPlan, getEntitlementPlan } from '../logic/plans';
 import { ActivatedView } from './ActivatedView';
 import { PAYWALL_REASONS, parsePaywallReason } from './paywall-reasons';
 import { PaywallHero } from './PaywallHero';
@@ -15,6 +12,9 @@ import { PaywallLinks } from './PaywallLinks';
 import { PaywallNotice } from './PaywallNotice';
 import { PlanPicker } from './PlanPicker';
 import { PurchaseAction } from './PurchaseAction';
+import { useCheckout } from '../data/use-checkout';
+import { useOffers } from '../data/use-offers';
+import { findOffer, getDefaultPlan, getEntitlementPlan } from '../logic/plans';
 
 export function PaywallScreen() {
   const reason = parsePaywallReason(useLocalSearchParams().reason);
@@ -48,6 +48,7 @@ export function PaywallScreen() {
   return (
     <Screen
       testID="paywall-screen"
+      heroGradient="premium"
       hero={<PaywallHero reason={reason} />}
       footer={!isLoading && footer}
     >

@@ -4,8 +4,8 @@ import { Badge, Card, Icon, Row, Text } from '@/components';
 import type { Offer, PaidTier } from '@/lib/services';
 import { createStyles, shadows, spacing } from '@/lib/theme';
 
-import { TIERS } from '../logic/plans';
 import { TierBenefits } from './TierBenefits';
+import { TIERS } from '../logic/plans';
 
 interface PlanCardProps {
   tier: PaidTier;

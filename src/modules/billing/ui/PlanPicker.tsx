@@ -7,8 +7,8 @@ import { useFormatters } from '@/lib/i18n';
 import type { Offer, PaidTier, Plan } from '@/lib/services';
 import { spacing } from '@/lib/theme';
 
-import { calculateYearlySaving, findOffer, isSamePlan, listTiers } from '../logic/plans';
 import { PlanCard } from './PlanCard';
+import { calculateYearlySaving, findOffer, isSamePlan, listTiers } from '../logic/plans';
 
 interface PlanPickerProps {
   offers: Offer[];

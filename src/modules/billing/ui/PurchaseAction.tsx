@@ -5,10 +5,10 @@ import { useUserId, type Entitlement } from '@/data/account';
 import { useFormatters } from '@/lib/i18n';
 import { useIsOnline, type Offer, type Plan } from '@/lib/services';
 
-import type { Checkout } from '../data/use-checkout';
-import { getEntitlementPlan, getPlanChange, isSamePlan, TIERS } from '../logic/plans';
 import { ManageSubscriptionButton } from './ManageSubscriptionButton';
 import { useRenewalText } from './use-renewal-text';
+import type { Checkout } from '../data/use-checkout';
+import { getEntitlementPlan, getPlanChange, isSamePlan, TIERS } from '../logic/plans';
 
 interface PurchaseActionProps {
   plan: Plan;

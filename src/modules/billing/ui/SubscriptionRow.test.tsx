@@ -4,13 +4,8 @@ import { focusManager } from '@tanstack/react-query';
 import { createBillingHandlers, createTransaction } from '@tests/support/billing';
 import { advanceTime, renderApp } from '@tests/support/render-app';
 import { createTestServices } from '@tests/support/test-services';
-import { openURL } from 'expo-linking';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
-
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  openURL: jest.fn(async () => true),
-}));
+import { Linking } from 'react-native';
 
 let services;
 
@@ -53,6 +48,7 @@ describe('status', () => {
   });
 
   test('a subscriber sees the minutes and can manage the plan in the App Store', async () => {
+    const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await openSettings({ current: SAMPLE_ENTITLEMENT });
 
     fireEvent.press(getRowText('Plus'));

@@ -5,9 +5,9 @@ import { ListRow } from '@/components';
 import { useActiveEntitlement } from '@/data/account';
 import { openPaywall } from '@/lib/navigation';
 
-import { getEntitlementPlan, TIERS } from '../logic/plans';
 import { SubscriptionSheet } from './SubscriptionSheet';
 import { useRenewalText } from './use-renewal-text';
+import { getEntitlementPlan, TIERS } from '../logic/plans';
 
 /** A row for Settings. It opens a subscriber's details, and the Paywall for anyone else. */
 export function SubscriptionRow() {
