@@ -1,6 +1,6 @@
 interface Credit {
   name: string;
-  /** The authors and the licence, which are the same in every language. */
+  /** The authors and the license, which are the same in every language. */
   attribution: string;
   url: string;
 }

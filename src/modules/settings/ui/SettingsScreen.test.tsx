@@ -58,7 +58,7 @@ test('a signed-in learner sees the last sync', async () => {
 test('a failed sync shows what is waiting', async () => {
   await openSettings({ isSignedIn: true, handlers: { 'PUT /sync/cards': respondWithFailure } });
 
-  expect(screen.getByTestId('sync-status')).toHaveTextContent(/Couldn’t sync.*1 change waiting/s);
+  expect(screen.getByTestId('sync-status')).toHaveTextContent(/Sync failed.*1 change waiting/s);
 });
 
 test('signing out warns about unsent changes', async () => {
