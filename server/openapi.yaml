@@ -661,6 +661,69 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sync/test-attempts:
+    get:
+      operationId: pullTestAttempts
+      description: Returns the next practice test attempts that were stored after
+        `cursor`.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: integer
+          minimum: 0
+          default: 0
+        description: From the previous page.
+      - in: query
+        name: resetEpoch
+        schema:
+          type: integer
+          minimum: 0
+          default: 0
+      tags:
+      - sync
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TestAttemptPage'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: uploadTestAttempts
+      description: 'Appends attempts, deduplicated by `id`, for any tier: a queued
+        one can outlive a plan.'
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TestAttemptUploadRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BatchReceipt'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /talks:
     get:
       operationId: listTalks
@@ -1585,6 +1648,12 @@ components:
       - spokenLevel
       - trialUsed
       - weeklyLevelChange
+    QuizDirection:
+      enum:
+      - hanzi-to-meaning
+      - meaning-to-hanzi
+      - audio-to-hanzi
+      type: string
     Recap:
       type: object
       properties:
@@ -2202,6 +2271,156 @@ components:
       - ended
       - failed
       type: string
+    TestAnswer:
+      type: object
+      properties:
+        wordId:
+          type: string
+          maxLength: 128
+          pattern: ^[-a-zA-Z0-9_]+$
+        direction:
+          $ref: '#/components/schemas/QuizDirection'
+        selectedWordId:
+          type: string
+          nullable: true
+          description: Null for an unanswered question.
+          maxLength: 128
+          pattern: ^[-a-zA-Z0-9_]+$
+      required:
+      - direction
+      - selectedWordId
+      - wordId
+    TestAnswerRequest:
+      type: object
+      properties:
+        wordId:
+          type: string
+          minLength: 1
+          maxLength: 128
+          pattern: ^[-a-zA-Z0-9_]+$
+        direction:
+          $ref: '#/components/schemas/QuizDirection'
+        selectedWordId:
+          type: string
+          nullable: true
+          minLength: 1
+          description: Null for an unanswered question.
+          maxLength: 128
+          pattern: ^[-a-zA-Z0-9_]+$
+      required:
+      - direction
+      - selectedWordId
+      - wordId
+    TestAttempt:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        level:
+          type: string
+          pattern: ^hsk(2-[1-6]|3-([1-6]|7-9))$
+        score:
+          type: integer
+          description: The number of correct `answers`.
+        total:
+          type: integer
+          description: The number of `answers`.
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/TestAnswer'
+          maxItems: 100
+          minItems: 1
+        durationSeconds:
+          type: integer
+          maximum: 10800
+          minimum: 0
+        takenAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Epoch milliseconds.
+      required:
+      - answers
+      - durationSeconds
+      - id
+      - level
+      - score
+      - takenAt
+      - total
+    TestAttemptPage:
+      type: object
+      description: Subclasses add their rows with `source="rows"`.
+      properties:
+        cursor:
+          type: integer
+        hasMore:
+          type: boolean
+        attempts:
+          type: array
+          items:
+            $ref: '#/components/schemas/TestAttempt'
+      required:
+      - attempts
+      - cursor
+      - hasMore
+    TestAttemptRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        level:
+          type: string
+          minLength: 1
+          pattern: ^hsk(2-[1-6]|3-([1-6]|7-9))$
+        score:
+          type: integer
+          description: The number of correct `answers`.
+        total:
+          type: integer
+          description: The number of `answers`.
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/TestAnswerRequest'
+          maxItems: 100
+          minItems: 1
+        durationSeconds:
+          type: integer
+          maximum: 10800
+          minimum: 0
+        takenAt:
+          type: integer
+          maximum: 8640000000000000
+          minimum: 0
+          format: int64
+          description: Epoch milliseconds.
+      required:
+      - answers
+      - durationSeconds
+      - id
+      - level
+      - score
+      - takenAt
+      - total
+    TestAttemptUploadRequest:
+      type: object
+      properties:
+        resetEpoch:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        attempts:
+          type: array
+          items:
+            $ref: '#/components/schemas/TestAttemptRequest'
+          description: At most 2000 rows.
+      required:
+      - attempts
+      - resetEpoch
     Tier:
       enum:
       - free

@@ -165,6 +165,7 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
         "EndReason": "talks.models.EndReason",
         "ErrorCode": "config.errors.ErrorCode",
         "Language": "accounts.models.Language",
+        "QuizDirection": "progress.serializers.attempts.QUIZ_DIRECTIONS",
         "ReportReason": "talks.models.ReportReason",
         "ReviewMode": "progress.models.cards.ReviewMode",
         "TalkStatus": "talks.models.TalkStatus",

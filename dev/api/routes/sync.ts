@@ -15,5 +15,7 @@ export const syncHandlers: Handlers = {
   'POST /sync/logs': () => SAMPLE_RECEIPT,
   'GET /sync/lessons': () => ({ completions: [], cursor: 0, hasMore: false }),
   'POST /sync/lessons': () => SAMPLE_RECEIPT,
+  'GET /sync/test-attempts': () => ({ attempts: [], cursor: 0, hasMore: false }),
+  'POST /sync/test-attempts': () => SAMPLE_RECEIPT,
   'DELETE /account': () => undefined,
 };

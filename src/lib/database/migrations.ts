@@ -49,4 +49,17 @@ export const MIGRATIONS: string[] = [
     is_dirty INTEGER NOT NULL,
     PRIMARY KEY (id, owner_id)
   )`,
+  `CREATE TABLE test_attempts (
+    id TEXT NOT NULL,
+    owner_id TEXT NOT NULL,
+    level TEXT NOT NULL,
+    score INTEGER NOT NULL,
+    total INTEGER NOT NULL,
+    answers_json TEXT NOT NULL,
+    duration_seconds INTEGER NOT NULL,
+    taken_at INTEGER NOT NULL,
+    is_dirty INTEGER NOT NULL,
+    PRIMARY KEY (id, owner_id)
+  );
+  CREATE TABLE unfinished_tests (owner_id TEXT PRIMARY KEY, test_json TEXT NOT NULL) WITHOUT ROWID`,
 ];

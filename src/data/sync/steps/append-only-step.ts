@@ -8,6 +8,8 @@ interface AppendOnlyOptions<Row> {
   table: string;
   /** The column of each field of the API's row. */
   columns: Record<keyof Row, string>;
+  /** The most rows in one upload. Lower it for large rows. */
+  batchSize?: number;
   uploadRows(context: SyncContext, rows: Row[]): Promise<Schemas['BatchReceipt']>;
   pullPage(
     context: SyncContext,
@@ -19,6 +21,7 @@ interface AppendOnlyOptions<Row> {
 export function createAppendOnlyStep<Row extends { id: string }>({
   table,
   columns,
+  batchSize = BATCH_SIZE,
   uploadRows,
   pullPage,
 }: AppendOnlyOptions<Row>): SyncStep {
@@ -35,7 +38,7 @@ export function createAppendOnlyStep<Row extends { id: string }>({
       (transaction) =>
         transaction.select<Row>(`SELECT ${fieldList} ${pendingSql} LIMIT ?`, [
           context.userId,
-          BATCH_SIZE,
+          batchSize,
         ]),
       async (rows) => {
         context.recordReceipt(table, await uploadRows(context, rows));
