@@ -35,7 +35,14 @@ function ActiveRound({ initialRound, mode, ...summaryProps }: ActiveRoundProps) 
   return <Step word={word} controls={controls} />;
 }
 
-function Session({ mode, list }: { mode: ReviewMode; list: WordList | undefined }) {
+interface SessionProps {
+  mode: ReviewMode;
+  list: WordList | undefined;
+  /** Makes the first round extra practice of these words instead of the due ones. */
+  extraWordIds: string[] | undefined;
+}
+
+function Session({ mode, list, extraWordIds }: SessionProps) {
   const { cards } = useRuntime();
   const { wordsById } = useDictionary();
   const wordIdsByListId = useListWordIds();
@@ -54,7 +61,11 @@ function Session({ mode, list }: { mode: ReviewMode; list: WordList | undefined 
     return createRound(wordIds, mode, true);
   }
 
-  const [round, setRound] = useState(createDueRound);
+  const [round, setRound] = useState(() =>
+    extraWordIds
+      ? createRound([...new Set(extraWordIds)].filter(includesWord), mode, false)
+      : createDueRound(),
+  );
   const [roundNumber, setRoundNumber] = useState(1);
 
   function startRound(nextRound: Round): void {
@@ -75,7 +86,7 @@ function Session({ mode, list }: { mode: ReviewMode; list: WordList | undefined 
 }
 
 export function SessionScreen() {
-  const parameters = useLocalSearchParams<{ mode?: string; listId?: string }>();
+  const parameters = useLocalSearchParams<{ mode?: string; listId?: string; wordIds?: string }>();
   const ownerId = useOwnerId();
   const mode = parameters.mode === 'quiz' ? 'quiz' : 'flashcard';
   const list = parameters.listId ? findList(parameters.listId) : undefined;
@@ -88,5 +99,12 @@ export function SessionScreen() {
     );
   }
   // A round must not outlive its owner: an expired session would grade the guest's cards.
-  return <Session key={`${ownerId}/${mode}/${list?.id}`} mode={mode} list={list} />;
+  return (
+    <Session
+      key={`${ownerId}/${mode}/${list?.id}/${parameters.wordIds}`}
+      mode={mode}
+      list={list}
+      extraWordIds={parameters.wordIds?.toString().split(',')}
+    />
+  );
 }

@@ -9,6 +9,7 @@ import { useAccountEffects } from '@/modules/auth';
 import { useTransactionDelivery } from '@/modules/billing';
 import { FirstRunScreen } from '@/modules/onboarding';
 import { useReminderSchedule } from '@/modules/practice';
+import { useDeadlineSubmission } from '@/modules/practice-tests';
 import { useSyncEffects } from '@/modules/sync';
 import { useUnfinishedTalkRecovery } from '@/modules/talk';
 
@@ -19,6 +20,7 @@ function AppStack() {
   useSyncEffects();
   useContentPreload();
   useReminderSchedule();
+  useDeadlineSubmission();
   useUnfinishedTalkRecovery();
 
   // Native modal presentation would cover the toast host, so these are cards that slide up.

@@ -1,0 +1,1 @@
+export { PracticeTestsScreen as default } from '@/modules/practice-tests';
