@@ -1,18 +1,17 @@
-import { useSyncExternalStore } from 'react';
 import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 import { useSettings } from '@/lib/settings';
 
 import { colorsByScheme, type Colors, type ColorScheme } from './colors';
 
-function subscribeToSystemScheme(listener: () => void): () => void {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
+// Every text reads the scheme, so they share one listener instead of adding their own.
+const useSystemAppearance = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useSystemAppearance.setState({ colorScheme }));
 
 /** Returns the scheme from the appearance setting, which follows the system by default. */
 export function useScheme(): ColorScheme {
-  const systemScheme = useSyncExternalStore(subscribeToSystemScheme, Appearance.getColorScheme);
+  const systemScheme = useSystemAppearance((state) => state.colorScheme);
   const appearance = useSettings((settings) => settings.appearance);
   if (appearance !== 'system') return appearance;
   return systemScheme === 'dark' ? 'dark' : 'light';
