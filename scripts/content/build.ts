@@ -3,12 +3,12 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { CONTENT_DIRECTORY, GENERATED_DIRECTORY, ROOT_DIRECTORY } from '../lib/paths';
-import { exitWithMessage } from '../lib/prerequisites';
 import { compileContent } from './compile';
 import { buildFonts } from './fonts';
 import { writeAssets, writeGeneratedFile } from './output';
 import { getHanCharacters } from './pinyin-alignment';
+import { CONTENT_DIRECTORY, GENERATED_DIRECTORY, ROOT_DIRECTORY } from '../lib/paths';
+import { exitWithMessage } from '../lib/prerequisites';
 
 const INPUT_PATHS = [
   'content',

@@ -2,12 +2,12 @@ import { appendFileSync, cpSync, mkdirSync, mkdtempSync, rmSync, writeFileSync }
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { CONTENT_DIRECTORY } from '../lib/paths';
 import { compileContent } from './compile';
 import { readExamples } from './examples';
 import { readStrokes } from './strokes';
 import { ContentSource } from './table';
 import { readWords } from './words';
+import { CONTENT_DIRECTORY } from '../lib/paths';
 
 const WORD = {
   word_id: 'shu1',

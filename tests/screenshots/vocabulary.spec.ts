@@ -1,7 +1,7 @@
+import { expect, test } from './capture';
 import { createCard } from '../../src/data/cards/types';
 import { loadContent } from '../../src/data/dictionary/loaders';
 import { readContent } from '../support/read-content';
-import { expect, test } from './capture';
 
 const DAY_MS = 86_400_000;
 

@@ -1,6 +1,6 @@
 import type { Word } from '@/data/dictionary/types';
-
 import { extractHanCharacters } from '@/lib/han-characters';
+
 import {
   getSpelling,
   matchesLaterSyllables,

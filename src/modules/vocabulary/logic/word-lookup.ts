@@ -1,5 +1,4 @@
 import type { Word } from '@/data/dictionary/types';
-
 import { extractHanCharacters } from '@/lib/han-characters';
 
 /** Returns the other words that contain `character`, lowest level first. */

@@ -23,3 +23,9 @@ export function StudyBadge({ status }: { status: StudyStatus }) {
     />
   );
 }
+
+/** Marks a word that the learner has said in a talk. */
+export function SpokenBadge() {
+  const { t } = useTranslation();
+  return <Badge icon="mic" label={t('vocabulary.word.spoken')} testID="spoken-badge" />;
+}

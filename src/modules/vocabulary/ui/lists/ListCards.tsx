@@ -16,8 +16,8 @@ import { useFormatters, useInterfaceLanguage } from '@/lib/i18n';
 import { openList } from '@/lib/navigation';
 import { radii, spacing, type GradientName } from '@/lib/theme';
 
-import type { ListWithProgress } from '../../logic/list-shortcuts';
 import { getListAccent } from './list-accent';
+import type { ListWithProgress } from '../../logic/list-shortcuts';
 
 export function ListCard({ list, progress }: ListWithProgress) {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function ListCard({ list, progress }: ListWithProgress) {
   const percent = useFormatters().formatPercent(progress.learnedShare);
   return (
     <Card onPress={() => openList(list.id)} testID={`list-${list.id}`} style={styles.card}>
-      <Row align="flex-start" justify="space-between" gap="xs">
+      <Row align="flex-start" justify="space-between" gap="xs" wraps>
         <IconTile glyph={list.glyph} accent={getListAccent(list)} />
         {progress.learnedShare === 1 ? (
           <Badge icon="check" label={percent} accent="primary" />

@@ -1,20 +1,29 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, Grid, IconTile, ProgressBar, Row, SectionTitle, Text } from '@/components';
 import { useInterfaceLanguage } from '@/lib/i18n';
 import { openList } from '@/lib/navigation';
 
+import { getListAccent } from './list-accent';
 import { useListsWithProgress } from '../../data/use-lists-with-progress';
 import { selectShortcuts } from '../../logic/list-shortcuts';
-import { getListAccent } from './list-accent';
+
+/** Beyond these, both cards put their title under the glyph instead of beside it. */
+const MINIMUM_INLINE_WIDTH = 370;
+const MAXIMUM_INLINE_TITLE_LENGTH = 9;
 
 /** Home's links to the level and the topic that the learner is working on. */
 export function ListShortcuts() {
   const { t } = useTranslation();
   const language = useInterfaceLanguage();
   const shortcuts = selectShortcuts(useListsWithProgress());
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked =
+    width / fontScale < MINIMUM_INLINE_WIDTH ||
+    shortcuts.some(({ list }) => list.title[language].length > MAXIMUM_INLINE_TITLE_LENGTH);
+
   return (
     <>
       <SectionTitle
@@ -31,7 +40,7 @@ export function ListShortcuts() {
           >
             <Row gap="sm" wraps>
               <IconTile glyph={list.glyph} accent={getListAccent(list)} />
-              <View style={styles.texts}>
+              <View style={isStacked && styles.stackedTexts}>
                 <Text variant="cardTitle">{list.title[language]}</Text>
                 <Text variant="caption" color="textSecondary">
                   {t('vocabulary.countOfTotal', {
@@ -51,5 +60,5 @@ export function ListShortcuts() {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'space-between', padding: 14 },
-  texts: { maxWidth: '100%' },
+  stackedTexts: { width: '100%' },
 });

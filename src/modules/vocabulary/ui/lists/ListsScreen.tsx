@@ -6,10 +6,10 @@ import { Grid, Screen, SegmentedControl, Skeleton, TabHeader, Text } from '@/com
 import type { WordList } from '@/data/dictionary';
 import { spacing } from '@/lib/theme';
 
-import { useListsWithProgress } from '../../data/use-lists-with-progress';
-import type { ListWithProgress } from '../../logic/list-shortcuts';
 import { ListCard, WideListCard } from './ListCards';
 import { MeasureWordsTab } from './MeasureWordsTab';
+import { useListsWithProgress } from '../../data/use-lists-with-progress';
+import type { ListWithProgress } from '../../logic/list-shortcuts';
 
 const LIST_KINDS = ['hsk2', 'hsk3', 'topic', 'measure'] as const;
 const ADVANCED_LIST_ID = 'hsk3-7-9';

@@ -5,14 +5,14 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { Card, IconButton, Row, Text, Touchable } from '@/components';
 import { useStrokes, type Stroke } from '@/data/strokes';
+import { extractUniqueCharacters } from '@/lib/han-characters';
 import { spacing } from '@/lib/theme';
 
-import { useStrokePlayback } from '../../data/use-stroke-playback';
-import { extractUniqueCharacters } from '@/lib/han-characters';
-import { countCompletedStrokes, createTimeline } from '../../logic/stroke-timeline';
 import { AnimatedStroke } from './AnimatedStroke';
 import { CharacterGrid } from './CharacterGrid';
 import { StrokeShapes } from './StrokeShapes';
+import { useStrokePlayback } from '../../data/use-stroke-playback';
+import { countCompletedStrokes, createTimeline } from '../../logic/stroke-timeline';
 
 interface StrokeOrderProps {
   /** The word whose characters are drawn. */

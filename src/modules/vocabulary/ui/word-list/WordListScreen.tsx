@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  Badge,
   Chip,
   ChipRow,
   NotFoundView,
@@ -39,7 +38,7 @@ import {
   type WordFilter,
 } from '../../logic/study-status';
 import { ClassifierNouns } from '../lists/ClassifierNouns';
-import { StudyBadge } from '../StudyBadge';
+import { SpokenBadge, StudyBadge } from '../StudyBadge';
 import { WordFlashList } from '../WordFlashList';
 import { WordRow } from '../WordRow';
 import { AudioDownloadButton } from './AudioDownloadButton';
@@ -78,12 +77,12 @@ function WordListView({ list }: { list: WordList }) {
         accessory={
           <>
             <StudyBadge status={getStudyStatus(cards.get(word.id), now)} />
-            {spokenWordIds.has(word.id) && <Badge icon="mic" label={t('vocabulary.word.spoken')} />}
+            {spokenWordIds.has(word.id) && <SpokenBadge />}
           </>
         }
       />
     ),
-    [cards, list.kind, now, spokenWordIds, t],
+    [cards, list.kind, now, spokenWordIds],
   );
 
   const emptyState =

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, RowGroup, SectionTitle, SegmentedControl } from '@/components';
 import { useDictionary, type Word } from '@/data/dictionary';
-
 import { extractUniqueCharacters } from '@/lib/han-characters';
+
 import { findWordsWithCharacter } from '../../logic/word-lookup';
 import { LevelBadge } from '../LevelBadge';
 import { WordRow } from '../WordRow';

@@ -8,10 +8,10 @@ import { ERHUA_SYLLABLE } from '@/lib/pinyin';
 
 import { useNounsByClassifier } from '../../data/use-word-index';
 import { ExampleSentence } from '../ExampleSentence';
-import { StrokeOrder } from '../strokes/StrokeOrder';
 import { SharedCharacterWords, WordSection } from './RelatedWords';
 import { StudyButton } from './StudyButton';
 import { WordSummary } from './WordSummary';
+import { StrokeOrder } from '../strokes/StrokeOrder';
 
 /** Tone practice assesses words of at most this many syllables. */
 const MAXIMUM_SPOKEN_SYLLABLE_COUNT = 2;

@@ -12,7 +12,7 @@ import { useNow } from '@/lib/use-now';
 import { useHanVietReading } from '../../data/use-han-viet-reading';
 import { getStudyStatus } from '../../logic/study-status';
 import { formatLevelName } from '../LevelBadge';
-import { StudyBadge } from '../StudyBadge';
+import { SpokenBadge, StudyBadge } from '../StudyBadge';
 
 /** Fits a line of the narrowest screen. */
 const MAXIMUM_HANZI_WIDTH = 272;
@@ -41,9 +41,7 @@ function WordBadges({ word }: { word: Word }) {
         {word.hsk2Level && <Badge accent="primary" label={`HSK 2.0 · ${word.hsk2Level}`} />}
       </Row>
       {card && <StudyBadge status={getStudyStatus(card, now)} />}
-      {isSpoken && (
-        <Badge accent="info" icon="mic" label={t('vocabulary.word.spoken')} testID="spoken-badge" />
-      )}
+      {isSpoken && <SpokenBadge />}
     </Row>
   );
 }
