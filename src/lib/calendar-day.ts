@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-
 /** Epoch milliseconds from `start` up to, but not including, `end`. */
 export interface TimeRange {
   start: number;
@@ -13,8 +11,10 @@ export interface TimeOfDay {
 
 /** Returns the device's calendar day that is `dayOffset` days after the one containing `time`. */
 export function getCalendarDay(time: number, dayOffset = 0): TimeRange {
-  const day = dayjs(time).add(dayOffset, 'day');
-  return { start: day.startOf('day').valueOf(), end: day.add(1, 'day').startOf('day').valueOf() };
+  const date = new Date(time);
+  const getMidnight = (offset: number): number =>
+    new Date(date.getFullYear(), date.getMonth(), date.getDate() + offset).getTime();
+  return { start: getMidnight(dayOffset), end: getMidnight(dayOffset + 1) };
 }
 
 export function isInRange(time: number, { start, end }: TimeRange): boolean {

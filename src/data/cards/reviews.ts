@@ -68,19 +68,23 @@ export async function undoReview(cards: CardStore, review: SavedReview): Promise
   return restoredCards.length > 0;
 }
 
-/** Returns the owner's number of reviews in each of `ranges`. */
+/** Returns the owner's number of reviews in each of `ranges`, counted up to `maximumCount`. */
 export async function countReviews(
   executor: SqlExecutor,
   ownerId: string,
   ranges: readonly TimeRange[],
+  maximumCount = Number.MAX_SAFE_INTEGER,
 ): Promise<number[]> {
   const rows = await executor.select<{ reviewCount: number }>(
     `SELECT (
-       SELECT count(*) FROM review_logs
-       WHERE owner_id = ? AND reviewed_at >= value ->> 'start' AND reviewed_at < value ->> 'end'
+       SELECT count(*) FROM (
+         SELECT 1 FROM review_logs
+         WHERE owner_id = ? AND reviewed_at >= value ->> 'start' AND reviewed_at < value ->> 'end'
+         LIMIT ?
+       )
      ) AS reviewCount
      FROM json_each(?) ORDER BY key`,
-    [ownerId, JSON.stringify(ranges)],
+    [ownerId, maximumCount, JSON.stringify(ranges)],
   );
   return rows.map((row) => row.reviewCount);
 }

@@ -3,7 +3,7 @@ import { openSqlConnection } from '@tests/support/sql-connection';
 import { createCardStore } from '@/data/cards/card-store';
 import { selectCards } from '@/data/cards/card-table';
 import { Grade } from '@/data/cards/review-types';
-import { saveReview, undoReview } from '@/data/cards/reviews';
+import { countReviews, saveReview, undoReview } from '@/data/cards/reviews';
 import { createStampClock } from '@/data/cards/stamp-clock';
 import { createDatabase, MIGRATIONS } from '@/lib/database';
 
@@ -88,6 +88,16 @@ test.each([
 
   expect(await selectCards(database, 'guest')).toMatchObject([{ reps: 1 }]);
   expect(await selectLogs()).toHaveLength(1);
+});
+
+test('a range counts the reviews from its start up to its end', async () => {
+  for (const reviewedAt of [NOW, NOW + 1, NOW + 2]) await gradeWord({ reviewedAt });
+  const ranges = [
+    { start: NOW, end: NOW + 2 },
+    { start: 0, end: NOW },
+  ];
+
+  expect(await countReviews(database, 'guest', ranges)).toEqual([2, 0]);
 });
 
 describe('the streak', () => {

@@ -10,12 +10,12 @@ export async function countStreakDays(
   ownerId: string,
   now: number,
 ): Promise<number> {
-  const [todayCount] = await countReviews(executor, ownerId, [getCalendarDay(now)]);
+  const [todayCount] = await countReviews(executor, ownerId, [getCalendarDay(now)], 1);
   for (let pastDayCount = 0; ; pastDayCount += DAYS_PER_QUERY) {
     const days = Array.from({ length: DAYS_PER_QUERY }, (_, index) =>
       getCalendarDay(now, -1 - pastDayCount - index),
     );
-    const gapIndex = (await countReviews(executor, ownerId, days)).indexOf(0);
+    const gapIndex = (await countReviews(executor, ownerId, days, 1)).indexOf(0);
     if (gapIndex >= 0) return pastDayCount + gapIndex + (todayCount ? 1 : 0);
   }
 }
