@@ -4,10 +4,10 @@ import path from 'node:path';
 
 import { HSK3_LEVELS } from '@/data/dictionary/types';
 
-import { CONTENT_DIRECTORY } from '../lib/paths';
 import { buildLessonFiles, readLessons } from './lessons';
 import { ContentSource } from './table';
 import { readWords } from './words';
+import { CONTENT_DIRECTORY } from '../lib/paths';
 
 const LEVEL_FILE = 'lessons/levels/hsk3-1.tsv';
 const words = readWords(new ContentSource(CONTENT_DIRECTORY));

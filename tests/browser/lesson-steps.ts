@@ -1,6 +1,6 @@
-import { getCorrectPresses } from '../support/lesson-answers';
 import type { AppDriver } from './app-driver';
 import { expect } from './fixtures';
+import { getCorrectPresses } from '../support/lesson-answers';
 
 async function listTestIds(app: AppDriver): Promise<string[]> {
   const stepContent = app.page.getByTestId(/^(prompt-|teach-|match-|lesson-summary)/);

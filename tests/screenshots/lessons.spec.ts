@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from './capture';
 import {
   answerStep,
   listCorrectPresses,
@@ -5,7 +8,6 @@ import {
   playUntil,
   pressEnabled,
 } from '../browser/lesson-steps';
-import { expect, test } from './capture';
 
 test('lesson list and lock', async ({ app, capture }) => {
   await app.open('/lessons');
@@ -77,4 +79,16 @@ test('an advanced lesson', async ({ app, capture }) => {
   await capture('lesson-advanced-word');
   await playUntil(app, 'step-matching');
   await capture('lesson-advanced-matching');
+});
+
+test('the list opens at the next lesson of a long level', async ({ app, capture }) => {
+  app.session = await app.createAccount({ tier: 'plus' });
+  const score = { correctCount: 15, wordCount: 17, completedAt: Date.now() };
+  await app.callServer('POST', '/sync/lessons', {
+    resetEpoch: 0,
+    completions: [{ id: randomUUID(), lessonId: '7-9-crime-3', ...score }],
+  });
+  await app.open('/lessons', { session: app.session });
+  await expect(app.get('lesson-7-9-crime-4')).toBeInViewport();
+  await capture('lessons-advanced-in-progress');
 });

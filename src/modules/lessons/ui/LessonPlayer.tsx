@@ -6,12 +6,12 @@ import { LeaveGuard } from '@/components';
 import { getWords, useDictionary, useExamples } from '@/data/dictionary';
 import type { Lesson } from '@/data/lessons/types';
 
+import { LessonIntro } from './LessonIntro';
+import { LessonSummary } from './LessonSummary';
 import { useLessonContent } from '../data/use-content';
 import { useSaveLessonResult } from '../data/use-progress';
 import { completeStep, createAttempt, type Attempt } from '../logic/attempt';
 import { generateSteps } from '../logic/generator';
-import { LessonIntro } from './LessonIntro';
-import { LessonSummary } from './LessonSummary';
 import { FillView } from './steps/FillView';
 import { MatchingView } from './steps/MatchingView';
 import { OrderView } from './steps/OrderView';

@@ -7,9 +7,9 @@ import { useOwnerId } from '@/data/cards';
 import type { Lesson } from '@/data/lessons/types';
 import { openPaywall } from '@/lib/navigation';
 
+import { LessonPlayer } from './LessonPlayer';
 import { useCourse } from '../data/use-content';
 import { useLessonAccess } from '../data/use-lesson-access';
-import { LessonPlayer } from './LessonPlayer';
 
 function LockedView({ lesson }: { lesson: Lesson }) {
   const { t } = useTranslation();

@@ -7,10 +7,10 @@ import { HSK3_LEVELS, type Hsk3Level } from '@/data/dictionary';
 import { spacing } from '@/lib/theme';
 import { formatLevelName } from '@/modules/vocabulary';
 
+import { LevelLessons } from './LevelLessons';
 import { useCourse } from '../../data/use-content';
 import { useLessonProgress } from '../../data/use-progress';
 import { findNextLesson, type Progress } from '../../logic/progress';
-import { LevelLessons } from './LevelLessons';
 
 function CourseBrowser({ progress }: { progress: Progress }) {
   const { t } = useTranslation();

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Course, Lesson } from '@/data/lessons/types';
 import { spacing } from '@/lib/theme';
 
-import { findNextLesson, type Progress } from '../../logic/progress';
-import { groupIntoUnits, type Unit } from '../../logic/units';
 import { LessonCard } from './LessonCard';
 import { UnitHeader } from './UnitHeader';
+import { findNextLesson, type Progress } from '../../logic/progress';
+import { groupIntoUnits, type Unit } from '../../logic/units';
 
 /** How many rows stay visible above the next lesson when the list opens. */
 const LEADING_ROW_COUNT = 3;

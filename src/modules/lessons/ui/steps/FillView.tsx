@@ -8,12 +8,12 @@ import { spacing } from '@/lib/theme';
 import { AnswerFeedback, QuizOptions } from '@/modules/practice';
 import { ExampleSentence } from '@/modules/vocabulary';
 
-import type { FillStep } from '../../logic/steps';
 import { Instruction } from './Instruction';
 import { StepScreen, type StepProps } from './StepScreen';
+import type { FillStep } from '../../logic/steps';
 
-/** Two ideographic spaces, whatever the length of the hidden word. */
-const BLANK_TOKEN = { text: '\u3000\u3000', pinyin: '', wordId: 'blank' };
+/** Its width is fixed, so that it does not reveal the length of the hidden word. */
+const BLANK_TOKEN = { text: '＿＿', pinyin: '', wordId: 'blank' };
 
 export function FillView({ step, attempt, onComplete }: StepProps<FillStep>) {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function FillView({ step, attempt, onComplete }: StepProps<FillStep>) {
   const isCorrect = selectedWordId === question.word.id;
   const tokens = example.tokens.map((token, index) => (index === blankIndex ? BLANK_TOKEN : token));
   const highlights = findWordRanges(tokens, [BLANK_TOKEN.wordId]).map(
-    (range) => ({ ...range, kind: 'underline', color: 'primary' }) as const,
+    (range) => ({ ...range, color: 'primary', background: 'primarySubtle' }) as const,
   );
 
   return (

@@ -8,10 +8,10 @@ import { triggerHaptic } from '@/lib/haptics';
 import { radii, shadows, spacing, useColors } from '@/lib/theme';
 import { FittedHanzi, useWordAutoplay } from '@/modules/practice';
 
-import { INITIAL_MATCHING_STATE, isMismatch, selectItem, type Column } from '../../logic/matching';
-import type { MatchingStep } from '../../logic/steps';
 import { Instruction } from './Instruction';
 import { StepScreen, type StepProps } from './StepScreen';
+import { INITIAL_MATCHING_STATE, isMismatch, selectItem, type Column } from '../../logic/matching';
+import type { MatchingStep } from '../../logic/steps';
 
 const appearances = {
   idle: { fill: 'surface', border: 'transparent', label: 'text', icon: null },

@@ -9,10 +9,10 @@ import { createStyles, MINIMUM_TARGET_SIZE, radii, spacing } from '@/lib/theme';
 import { AnswerFeedback } from '@/modules/practice';
 import { ExampleSentence } from '@/modules/vocabulary';
 
-import { isOrderCorrect } from '../../logic/sentences';
-import type { OrderStep } from '../../logic/steps';
 import { Instruction } from './Instruction';
 import { StepScreen, type StepProps } from './StepScreen';
+import { isOrderCorrect } from '../../logic/sentences';
+import type { OrderStep } from '../../logic/steps';
 
 interface TileProps {
   token: TextToken;

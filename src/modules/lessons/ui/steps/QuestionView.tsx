@@ -3,8 +3,8 @@ import { useState } from 'react';
 import type { QuizQuestion } from '@/data/quiz/questions';
 import { AnswerFeedback, QuizOptions, QuizPrompt, useIsAudioAvailable } from '@/modules/practice';
 
-import type { QuestionStep } from '../../logic/steps';
 import { StepScreen, type StepProps } from './StepScreen';
+import type { QuestionStep } from '../../logic/steps';
 
 interface QuestionViewProps extends StepProps<QuestionStep> {
   isAudioSkipped: boolean;

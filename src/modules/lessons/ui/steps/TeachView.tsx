@@ -7,8 +7,8 @@ import { spacing } from '@/lib/theme';
 import { FittedHanzi, useWordAutoplay } from '@/modules/practice';
 import { ExampleSentence, StrokeOrder } from '@/modules/vocabulary';
 
-import type { TeachStep } from '../../logic/steps';
 import { StepScreen, type StepProps } from './StepScreen';
+import type { TeachStep } from '../../logic/steps';
 
 export function TeachView({ step: { word, example }, attempt, onComplete }: StepProps<TeachStep>) {
   const { t } = useTranslation();
