@@ -1,6 +1,6 @@
 """The reset epoch and the revision cursor, which every kind of synced row shares."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
@@ -17,7 +17,7 @@ MAX_BATCH_SIZE = 2000
 
 @dataclass(frozen=True, kw_only=True)
 class Page:
-    rows: list[dict[str, Any]]
+    rows: Sequence[Mapping[str, Any]]
     cursor: int
     has_more: bool
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Grade } from '@/data/cards/review-types';
 import { selectCards } from '@/data/cards/card-table';
+import type { Grade } from '@/data/cards/review-types';
 import { saveReview } from '@/data/cards/reviews';
 import { createRuntime, type Runtime } from '@/data/runtime';
 import type { Schemas } from '@/lib/api/client';

@@ -29,7 +29,7 @@ class BatchField(serializers.ListField):
     def __init__(self, *, child: serializers.Field) -> None:
         super().__init__(child=child, help_text=f"At most {MAX_BATCH_SIZE} rows.")
 
-    def run_child_validation(self, data: list[Any]) -> Batch:
+    def run_child_validation(self, data: list[Any]) -> Any:
         if len(data) > MAX_BATCH_SIZE:
             raise serializers.ValidationError(
                 f"a batch holds at most {MAX_BATCH_SIZE} rows, not {len(data)}"

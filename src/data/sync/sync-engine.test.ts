@@ -120,6 +120,7 @@ describe('a guest', () => {
 
 describe('an account', () => {
   beforeEach(async () => {
+    setResetEpoch(0);
     await device.signIn(SAMPLE_TOKENS);
     await device.synchronize();
     await device.reviewWord('ni3');

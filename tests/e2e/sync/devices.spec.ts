@@ -4,9 +4,9 @@ import { SimulatedDevice } from '@tests/support/simulated-device';
 
 import { GUEST_OWNER_ID } from '@/data/cards/types';
 
-import { SERVER_URL } from '../../browser/environment';
 import { FaultyNetwork } from './faulty-network';
 import { Simulation } from './simulation';
+import { SERVER_URL } from '../../browser/environment';
 
 const DAY_MS = 86_400_000;
 /** Set `SYNC_SEEDS=4,5,6` to run others. */

@@ -4,9 +4,9 @@ import fc from 'fast-check';
 import { GUEST_OWNER_ID } from '@/data/cards/types';
 import { isNetworkError } from '@/lib/api/errors';
 
-import { SERVER_URL } from '../../browser/environment';
 import { FaultyNetwork, type Fault } from './faulty-network';
 import { ReviewLedger } from './review-ledger';
+import { SERVER_URL } from '../../browser/environment';
 
 const HOUR_MS = 3_600_000;
 const CLOCK_SKEWS_MS = [0, 24 * HOUR_MS, -3 * HOUR_MS];

@@ -25,7 +25,7 @@ async function selectLocalCards(transaction: SqlExecutor, userId: string, cards:
 
 /** Returns what the device keeps once the server has answered `sent` with `stored`. */
 function applyCorrection(local: StoredCard, sent: StoredCard, stored: ServerCard): StoredCard {
-  if (!local.isDirty) return { ...local, ...stored };
+  if (!local.isDirty) return { ...local, ...stored, isDirty: false };
   // Edited during the upload. A merge restamps its winner, and the edit must stay the later one.
   const isRestamped = stored.reps === sent.reps && stored.dueAt === sent.dueAt;
   const updatedAt = isRestamped ? Math.max(local.updatedAt, stored.updatedAt + 1) : local.updatedAt;

@@ -8,8 +8,8 @@ import { ListRow, RowGroup, Screen, ScreenHeader, Sheet, Text } from '@/componen
 import { useStrokeLicense } from '@/data/strokes';
 import { spacing } from '@/lib/theme';
 
-import { CREDIT_GROUPS, CREDITS } from '../data/credits';
 import { TopicCard } from './TopicCard';
+import { CREDIT_GROUPS, CREDITS } from '../data/credits';
 
 const STROKE_LICENSE_NAME = 'Arphic Public License';
 

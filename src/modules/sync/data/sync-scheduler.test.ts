@@ -4,8 +4,8 @@ import { syncHandlers } from '@dev/api/routes/sync';
 import { SimulatedDevice } from '@tests/support/simulated-device';
 import { createTestServices } from '@tests/support/test-services';
 
-import { calculateRetryDelay } from '../logic/backoff';
 import { startSyncScheduler } from './sync-scheduler';
+import { calculateRetryDelay } from '../logic/backoff';
 
 let services;
 let device: SimulatedDevice;
