@@ -31,7 +31,7 @@ describe('lists', () => {
 
   test('HSK 2.0 has about 5,000 words, of which 147 are not in HSK 3.0', () => {
     expect(getWordCounts('hsk2')).toEqual([150, 149, 300, 603, 1305, 2500]);
-    expect(words.filter((word) => !word.hsk3Level)).toHaveLength(147);
+    expect(words.filter((word) => word.hsk2Level && !word.hsk3Level)).toHaveLength(147);
   });
 
   test('at least 24 topics span the levels up to 7–9', async () => {

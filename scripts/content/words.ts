@@ -18,6 +18,9 @@ import {
   type Located,
 } from './table';
 
+/** A measure word of neither list sorts after level 7–9. */
+const UNLISTED_RANK = '10';
+
 const emptyAsNull = z.literal('').transform(() => null);
 
 const wordSchema = z.object({
@@ -39,7 +42,7 @@ export type WordRow = Located<z.infer<typeof wordSchema>>;
 
 /** Returns the word's lowest level in the 2025 syllabus, or else in HSK 2.0, as a number. */
 export function getLevelRank(word: WordRow): number {
-  return Number.parseInt(word.hsk3_level ?? word.hsk2_level ?? '', 10);
+  return Number.parseInt(word.hsk3_level ?? word.hsk2_level ?? UNLISTED_RANK, 10);
 }
 
 function checkSpelling(source: ContentSource, word: WordRow): void {
@@ -65,7 +68,10 @@ export function readWords(source: ContentSource): WordRow[] {
   );
   for (const word of words) {
     checkSpelling(source, word);
-    if (!word.hsk2_level && !word.hsk3_level) source.reportFault(word, 'the word has no level');
+    // Nouns need a few measure words, such as 杯, that neither list has.
+    if (!word.hsk2_level && !word.hsk3_level && !classifierIds.has(word.word_id)) {
+      source.reportFault(word, 'the word has no level');
+    }
     for (const wordId of word.classifier_word_ids.filter((id) => !classifierIds.has(id))) {
       source.reportFault(word, `classifier_word_ids: ${wordId} is not a classifier`);
     }

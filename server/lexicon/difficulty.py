@@ -26,7 +26,7 @@ class _CharacterLevels(NamedTuple):
 
 def calculate_word_difficulty(token: Token) -> float:
     word = get_word(token.word_id) if token.word_id else None
-    if word is None:
+    if word is None or not word.is_listed:
         return _calculate_unlisted_difficulty(token.text)
     if word.hsk2_level is None:
         # Most of these are transparent compounds that HSK 2.0 left to their characters.

@@ -41,6 +41,7 @@ def estimate_level(text: str) -> LevelEstimate | None:
         return None
     patterns = find_grammar_patterns(tokens)
     words = [get_words_by_id()[token.word_id] for token in distinct_tokens if token.word_id]
+    words = [word for word in words if word.is_listed]
     words.sort(key=lambda word: (word.level, len(word.simplified)), reverse=True)
     return LevelEstimate(
         level=Decimal(f"{_calculate_level(distinct_tokens, patterns):.1f}"),

@@ -27,9 +27,14 @@ class Word:
     parts_of_speech: tuple[str, ...]
 
     @property
+    def is_listed(self) -> bool:
+        """False for a measure word, such as 杯, that nouns need but neither standard lists."""
+        return bool(self.hsk2_level or self.hsk3_level)
+
+    @property
     def level(self) -> int:
-        """The lower of the word's levels in the two standards."""
-        return min(level for level in (self.hsk2_level, self.hsk3_level) if level)
+        """The lower of the word's levels in the two standards; `ADVANCED_LEVEL` if unlisted."""
+        return min(self.hsk2_level or ADVANCED_LEVEL, self.hsk3_level or ADVANCED_LEVEL)
 
 
 def get_word(word_id: str) -> Word | None:

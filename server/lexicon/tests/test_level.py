@@ -67,3 +67,9 @@ def test_level_is_between_1_and_6(text):
     estimate = estimate_level(f"好{text}")
 
     assert 1 <= estimate.level <= 6
+
+
+def test_estimate_level_cites_no_measure_word_that_has_no_level():
+    estimate = estimate_level("我想喝一杯咖啡。")
+
+    assert "杯" not in [word.simplified for word in estimate.words]

@@ -78,7 +78,7 @@ def _calculate_level_error(results: Sequence[CaseResult]) -> float | None:
 def _get_word_levels(reply: Reply) -> list[int]:
     """Return the levels of the reply's listed words; names and other words have none."""
     words = (get_word(token.word_id) for token in annotate_text(reply.text) if token.word_id)
-    return [word.level for word in words if word]
+    return [word.level for word in words if word and word.is_listed]
 
 
 def _calculate_mean(values: Iterable[float]) -> float | None:

@@ -7,9 +7,9 @@ export function formatLevelName(level: string): string {
   return level.replace('-', '–');
 }
 
-/** Shows the word's level in HSK 3.0, or else in HSK 2.0. */
+/** Shows the word's level in HSK 3.0, or else in HSK 2.0. A few measure words have neither. */
 export function LevelBadge({ word }: { word: Word }) {
   const { t } = useTranslation();
-  const level = formatLevelName(word.hsk3Level ?? word.hsk2Level ?? '');
-  return <Badge label={t('common.hskLevel', { level })} />;
+  const level = word.hsk3Level ?? word.hsk2Level;
+  return level && <Badge label={t('common.hskLevel', { level: formatLevelName(level) })} />;
 }
