@@ -1,5 +1,5 @@
-import type { AppDriver } from '../browser/app-driver';
 import { expect, test } from './capture';
+import type { AppDriver } from '../browser/app-driver';
 
 function scrollTo(app: AppDriver, testId: string) {
   return { prepare: () => app.get(testId).scrollIntoViewIfNeeded() };
