@@ -1,4 +1,3 @@
-
 import { convertToDate } from '@/lib/calendar-day';
 import type { Reminders, TimePickerProps } from '@/lib/services';
 import { fontFamilies, MINIMUM_TARGET_SIZE, useColors, useScheme } from '@/lib/theme';
