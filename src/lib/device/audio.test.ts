@@ -74,6 +74,7 @@ describe('the player', () => {
       play: jest.fn(),
       pause: jest.fn(),
       remove: jest.fn(),
+      release: jest.fn(),
     };
     jest.mocked(createAudioPlayer).mockReturnValueOnce(nativePlayer);
     const playback = player.play('file:///word.m4a', 1);
@@ -96,6 +97,7 @@ describe('the player', () => {
     await playback;
 
     expect(nativePlayer.remove).toHaveBeenCalled();
+    expect(nativePlayer.release).toHaveBeenCalled();
   });
 
   test('rejects when the audio cannot be played', async () => {

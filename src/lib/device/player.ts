@@ -28,6 +28,8 @@ function playUntilAborted(uri: string, rate: number, signal: AbortSignal): Promi
     clearTimeout(loadTimer);
     player.pause();
     player.remove();
+    // `remove` only unregisters the player, which would keep its decoder until garbage collection.
+    player.release();
   });
 }
 
