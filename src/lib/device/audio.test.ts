@@ -100,6 +100,18 @@ describe('the player', () => {
     expect(nativePlayer.release).toHaveBeenCalled();
   });
 
+  test('ends the playback when the system pauses it, but not before it has started', async () => {
+    const { nativePlayer, playback, sendStatus } = await startPlayback();
+
+    sendStatus({ isLoaded: true, playing: false, timeControlStatus: 'paused' });
+    await new Promise(setImmediate);
+    expect(nativePlayer.release).not.toHaveBeenCalled();
+    sendStatus({ isLoaded: true, playing: true, timeControlStatus: 'playing' });
+    sendStatus({ isLoaded: true, playing: false, timeControlStatus: 'paused' });
+
+    await expect(playback).resolves.toBeUndefined();
+  });
+
   test('rejects when the audio cannot be played', async () => {
     const { playback, sendStatus } = await startPlayback();
 

@@ -10,6 +10,7 @@ function playUntilAborted(uri: string, rate: number, signal: AbortSignal): Promi
   // Deactivating the session on release would cut off the recording that interrupted this audio.
   const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
   let loadTimer: ReturnType<typeof setTimeout>;
+  let hasStarted = false;
 
   return new Promise<void>((resolve, reject) => {
     loadTimer = setTimeout(
@@ -20,7 +21,10 @@ function playUntilAborted(uri: string, rate: number, signal: AbortSignal): Promi
     player.addListener('playbackStatusUpdate', (status) => {
       if (status.error) reject(new Error('audio playback failed'));
       if (status.isLoaded) clearTimeout(loadTimer);
-      if (status.didJustFinish) resolve();
+      // The system pauses audio for a call or unplugged headphones, and may never resume it.
+      const isInterrupted = hasStarted && status.timeControlStatus === 'paused';
+      if (status.didJustFinish || isInterrupted) resolve();
+      hasStarted ||= status.playing;
     });
     player.setPlaybackRate(rate, 'high');
     player.play();
