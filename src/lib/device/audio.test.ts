@@ -61,6 +61,18 @@ describe('the recorder', () => {
     expect(getAudioMode().allowsRecording).toBe(false);
   });
 
+  test('resets a prepared recorder that fails to start', async () => {
+    const { recorder, nativeRecorder } = createRecorder();
+    nativeRecorder.record.mockImplementation(() => {
+      throw new Error('microphone is in use');
+    });
+
+    await expect(recorder.start()).rejects.toThrow('microphone is in use');
+
+    expect(nativeRecorder.stop).toHaveBeenCalled();
+    expect(getAudioMode().allowsRecording).toBe(false);
+  });
+
   test('reports silence as level 0', () => {
     expect(createRecorder().recorder.getInputLevel()).toBe(0);
   });

@@ -3,6 +3,7 @@ import {
   RecordingPresets,
   requestRecordingPermissionsAsync,
   useAudioRecorder,
+  type AudioRecorder,
   type RecordingOptions,
 } from 'expo-audio';
 import { useMemo } from 'react';
@@ -27,6 +28,15 @@ export const microphonePermission: MicrophonePermission = {
   request: async () => (await requestRecordingPermissionsAsync()).granted,
 };
 
+async function stopRecorder(recorder: AudioRecorder): Promise<void> {
+  try {
+    await recorder.stop();
+  } finally {
+    // While recording is allowed, iOS plays quietly through the earpiece.
+    await setAudioMode({ allowsRecording: false });
+  }
+}
+
 /** Records with expo-audio. `openClip` turns the finished recording's URI into an upload. */
 export function useExpoRecorder(openClip: (uri: string) => Promise<RecordedClip>): Recorder {
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
@@ -40,17 +50,13 @@ export function useExpoRecorder(openClip: (uri: string) => Promise<RecordedClip>
           await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
           recorder.record();
         } catch (error) {
-          await setAudioMode({ allowsRecording: false });
+          // On Android, a recorder that stays prepared rejects every later preparation.
+          await stopRecorder(recorder).catch(() => undefined);
           throw error;
         }
       },
       async stop() {
-        try {
-          await recorder.stop();
-        } finally {
-          // While recording is allowed, iOS plays quietly through the earpiece.
-          await setAudioMode({ allowsRecording: false });
-        }
+        await stopRecorder(recorder);
         if (!recorder.uri) throw new Error('recorder.uri is null after stop()');
         return openClip(recorder.uri);
       },
