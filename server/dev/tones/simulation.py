@@ -1,7 +1,7 @@
 """Simulates the pitch contours of words in connected speech.
 
 The voice follows each tone's textbook shape with a delay, so a syllable starts where the previous
-one ended (target approximation: Xu and Wang, Speech Communication 33, 2001).
+one ended, as in the target approximation model of tone.
 """
 
 from collections.abc import Sequence
@@ -18,7 +18,7 @@ NEUTRAL_TONE = 5
 _LEVEL_SHAPES = [(4.6, 4.6, 4.6, 4.6, 4.6)]
 _RISING_SHAPES = [(2.7, 2.4, 2.8, 3.8, 4.9), (2.6, 2.3, 2.3, 3.1, 4.2), (2.6, 3.0, 3.6, 4.2, 4.8)]
 _LOW_SHAPES = [(2.5, 1.7, 1.2, 1.0, 1.0), (2.0, 1.7, 1.5, 1.4, 1.5)]
-_DIPPING_SHAPES = [(2.5, 1.2, 0.9, 1.9, 3.2), (2.4, 1.4, 1.0, 1.2, 2.2)]
+_DIPPING_SHAPES = [(2.6, 1.3, 1.0, 2.0, 3.8), (2.5, 1.2, 0.9, 1.7, 3.1), (2.4, 1.4, 1.0, 1.2, 2.2)]
 _HALF_FALLING_SHAPES = [(5.1, 5.1, 4.4, 3.4, 2.6), (5.1, 4.8, 3.8, 2.6, 2.0)]
 _FALLING_SHAPES = [
     (5.0, 4.9, 3.8, 2.3, 1.3),

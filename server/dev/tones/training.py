@@ -15,7 +15,7 @@ from pronunciation.pitch import FloatArray
 Voice = Mapping[int, Sequence[FloatArray]]
 Coefficients = dict[str, list[dict[str, list]]]
 
-_RECORDED_SHARE_BY_SYLLABLE_COUNT = {1: 0.5, 2: 0.25}
+_RECORDED_SHARE_BY_SYLLABLE_COUNT = {1: 0.35, 2: 0.25}
 _RANGE_SCALE_RANGE = (0.7, 1.3)
 _DURATION_SCALE_RANGE = (0.6, 1.5)
 _MAX_CROP_RATIO = 0.12
@@ -24,6 +24,7 @@ _OFFSET_DEVIATION_SEMITONES = 0.7
 _EDGE_DECAY_FRAMES = 2
 _JITTER_SEMITONES = 0.12
 _HIDDEN_UNIT_COUNT = 32
+_WEIGHT_PENALTY = 8
 _DECIMAL_COUNT = 3
 
 
@@ -49,14 +50,14 @@ def _draw_word(
     if NEUTRAL_TONE in tones or random.random() >= recorded_share:
         contours = simulate_word(tones, random)
     else:
-        contours = _join_recordings(tones, voices[random.integers(len(voices))], random)
+        contours = _join_recordings(tones, voices[int(random.integers(len(voices)))], random)
     return [_perturb_contour(contour, random) for contour in contours]
 
 
 def _join_recordings(tones: Sequence[int], voice: Voice, random: Generator) -> list[FloatArray]:
     range_scale = random.uniform(*_RANGE_SCALE_RANGE)
     duration_scale = random.uniform(*_DURATION_SCALE_RANGE)
-    recordings = [voice[tone][random.integers(len(voice[tone]))] for tone in tones]
+    recordings = [voice[tone][int(random.integers(len(voice[tone])))] for tone in tones]
     return [
         range_scale
         * resample_contour(
@@ -81,9 +82,10 @@ def _perturb_contour(contour: FloatArray, random: Generator) -> FloatArray:
 def _fit_network(features: FloatArray, labels: FloatArray, seed: int) -> list[dict[str, list]]:
     network = MLPClassifier(
         (_HIDDEN_UNIT_COUNT,),
-        alpha=0.05,
-        learning_rate_init=0.005,
-        early_stopping=True,
+        solver="lbfgs",
+        alpha=_WEIGHT_PENALTY,
+        tol=1e-3,
+        max_iter=1000,
         random_state=seed,
     ).fit(features, labels)
     return [
