@@ -1,5 +1,5 @@
-import { SAMPLE_TONE_ASSESSMENT } from '../../dev/api/routes/pronunciation';
 import { expect, test } from './capture';
+import { SAMPLE_TONE_ASSESSMENT } from '../../dev/api/routes/pronunciation';
 
 const [risingSyllable, flatSyllable] = SAMPLE_TONE_ASSESSMENT.syllables;
 const fallingSemitones = [3, 2.9, 2.5, 1.8, 0.9, -0.2, -1.4, -2.7, -4, -5.2, -6];

@@ -10,9 +10,9 @@ import type { Tone } from '@/lib/pinyin';
 import { createStyles, radii, spacing } from '@/lib/theme';
 import { AnswerFeedback, useWordAutoplay } from '@/modules/practice';
 
+import { ToneOptions } from './ToneOptions';
 import type { WordResult } from '../../logic/round';
 import { getSpokenSyllables, hasSandhi, isAcceptedTone } from '../../logic/spoken-syllables';
-import { ToneOptions } from './ToneOptions';
 
 interface ListenQuestionProps {
   word: Word;

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Row, Text } from '@/components';
 import { radii, spacing, useColors, type ColorName } from '@/lib/theme';
 
+import { PitchChart } from './PitchChart';
 import { getLearnerCurves } from '../../logic/pitch-curves';
 import type { SpokenSyllable } from '../../logic/spoken-syllables';
 import type { JudgedSyllable } from '../../logic/verdicts';
-import { PitchChart } from './PitchChart';
 
 function LegendItem({ label, color, height }: { label: string; color: ColorName; height: number }) {
   const colors = useColors();
@@ -62,7 +62,7 @@ export function PitchCard({ syllables, judgements, isCompact }: PitchCardProps) 
       <PitchChart
         tones={syllables.map(({ tone }) => tone)}
         learnerCurves={judgements ? getLearnerCurves(judgements) : []}
-        height={isCompact ? 100 : 150}
+        height={isCompact ? 120 : 175}
       />
       <Row gap="xs" align="flex-start">
         {syllables.map((syllable, index) => (

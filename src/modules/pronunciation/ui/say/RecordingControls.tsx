@@ -30,7 +30,7 @@ function ClipButton({ uri }: { uri: string }) {
   return (
     <SideControl label={label}>
       <IconButton
-        icon={status === 'playing' ? 'square' : 'play'}
+        icon={status === 'playing' ? 'stop-circle' : 'play'}
         label={status === 'playing' ? t('common.stopAudio') : label}
         onPress={togglePlayback}
         variant="subtle"

@@ -7,15 +7,15 @@ import { getWordAudioKey } from '@/lib/audio';
 import { InputLevelMeter, useHoldToRecord, useMicrophoneRequest } from '@/modules/microphone';
 import { FittedHanzi, useWordAutoplay } from '@/modules/practice';
 
+import { AttemptNotice } from './AttemptNotice';
+import { PitchCard } from './PitchCard';
+import { RecordingControls } from './RecordingControls';
 import { useToneAttempt } from '../../data/use-tone-attempt';
 import type { WordResult } from '../../logic/round';
 import { getSpokenSyllables } from '../../logic/spoken-syllables';
 import { getWordVerdict } from '../../logic/verdicts';
-import { AttemptNotice } from './AttemptNotice';
-import { PitchCard } from './PitchCard';
-import { RecordingControls } from './RecordingControls';
 
-const MAXIMUM_RECORDING_MS = 5000;
+const MAXIMUM_RECORDING_MS = 4000;
 /** In a shorter window the word and the chart shrink, so that the tip stays in view. */
 const COMPACT_WINDOW_HEIGHT = 760;
 
