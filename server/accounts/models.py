@@ -27,6 +27,8 @@ class User(AbstractBaseUser):
     spoken_level = models.DecimalField(max_digits=3, decimal_places=2, null=True, blank=True)
     trial_used = models.BooleanField(default=False)
     is_active = models.BooleanField(default=True)
+    # A support account. Its `apple_sub` holds its email address, and only it has a password.
+    is_staff = models.BooleanField(default=False)
     created_at = models.DateTimeField(default=timezone.now)
 
     objects = BaseUserManager()
@@ -35,6 +37,13 @@ class User(AbstractBaseUser):
 
     def __str__(self) -> str:
         return str(self.id)
+
+    def has_perm(self, perm: str, obj: object = None) -> bool:
+        """Staff have one role; support.admin defines what it allows."""
+        return self.is_staff
+
+    def has_module_perms(self, app_label: str) -> bool:
+        return self.is_staff
 
 
 class Session(models.Model):

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from typing import Any
 
-from config.environment import REPOSITORY_DIRECTORY, SERVER_DIRECTORY, env
+from config.environment import REPOSITORY_DIRECTORY, env
 
 SECRET_KEY = env.str("SECRET_KEY")
 DEBUG = False
@@ -12,9 +12,12 @@ CONTENT_DIRECTORY = REPOSITORY_DIRECTORY / "content"
 GENERATED_CONTENT_DIRECTORY = REPOSITORY_DIRECTORY / "generated" / "content"
 
 INSTALLED_APPS = [
+    "django.contrib.admin",
     "django.contrib.auth",
     "django.contrib.contenttypes",
+    "django.contrib.messages",
     "django.contrib.postgres",
+    "django.contrib.staticfiles",
     "rest_framework",
     "drf_spectacular",
     "channels",
@@ -27,11 +30,16 @@ INSTALLED_APPS = [
     "pronunciation",
     "progress",
     "account_deletion",
+    "support",
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
+    "whitenoise.middleware.WhiteNoiseMiddleware",
+    "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
+    "django.contrib.auth.middleware.AuthenticationMiddleware",
+    "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     # Last and synchronous: Django then runs the whole chain on the request's thread.
     "config.request_logging.RequestLoggingMiddleware",
@@ -39,7 +47,17 @@ MIDDLEWARE = [
 ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
 TEMPLATES: list[dict[str, Any]] = [
-    {"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}
+    {
+        "BACKEND": "django.template.backends.django.DjangoTemplates",
+        "APP_DIRS": True,
+        "OPTIONS": {
+            "context_processors": [
+                "django.template.context_processors.request",
+                "django.contrib.auth.context_processors.auth",
+                "django.contrib.messages.context_processors.messages",
+            ]
+        },
+    }
 ]
 AUTH_USER_MODEL = "accounts.User"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
@@ -102,8 +120,22 @@ STORAGES: dict[str, dict[str, Any]] = {
     },
     "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
 }
-STATIC_ROOT = SERVER_DIRECTORY / "staticfiles"
+
+# The support site at /admin/. Its static files are served from their packages.
 STATIC_URL = "static/"
+WHITENOISE_USE_FINDERS = True
+SESSION_ENGINE = "django.contrib.sessions.backends.cache"
+SESSION_COOKIE_AGE = 8 * 60 * 60
+SESSION_COOKIE_PATH = "/admin/"
+LOGIN_REDIRECT_URL = "admin:index"
+MESSAGE_STORAGE = "django.contrib.messages.storage.session.SessionStorage"
+AUTH_PASSWORD_VALIDATORS: list[dict[str, Any]] = [
+    {
+        "NAME": "django.contrib.auth.password_validation.MinimumLengthValidator",
+        "OPTIONS": {"min_length": 15},
+    },
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+]
 
 # Background jobs.
 CELERY_BROKER_URL = REDIS_URL

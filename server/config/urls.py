@@ -1,10 +1,12 @@
 from django.urls import URLPattern, URLResolver, include, path
 
 from config.health import HealthView, ReadinessView
+from support.admin import site as support_site
 
 urlpatterns: list[URLPattern | URLResolver] = [
     path("health", HealthView.as_view()),
     path("ready", ReadinessView.as_view()),
+    path("admin/", support_site.urls),
     path("", include("account_deletion.urls")),
     path("", include("accounts.urls")),
     path("", include("billing.urls")),

@@ -13,3 +13,5 @@ STORAGES = {
     "default": {"BACKEND": "django.core.files.storage.InMemoryStorage"},
 }
 CELERY_TASK_EAGER_PROPAGATES = True
+# Every test client loads the middleware, which would otherwise scan the static files each time.
+WHITENOISE_AUTOREFRESH = True

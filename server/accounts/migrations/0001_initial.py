@@ -29,6 +29,7 @@ class Migration(migrations.Migration):
                 ('spoken_level', models.DecimalField(blank=True, decimal_places=2, max_digits=3, null=True)),
                 ('trial_used', models.BooleanField(default=False)),
                 ('is_active', models.BooleanField(default=True)),
+                ('is_staff', models.BooleanField(default=False)),
                 ('created_at', models.DateTimeField(default=django.utils.timezone.now)),
             ],
             options={
