@@ -34,7 +34,10 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
+    settings: {
+      'import/resolver': { typescript: { project: './tsconfig.json' } },
+      'import/internal-regex': '^@/',
+    },
     rules: {
       'import/order': [
         'error',

@@ -1,7 +1,10 @@
 import type { PlatformServices, RecordedClip } from '@/lib/services';
 
+/** Billing is left out, since development always uses the fake. */
+export type DevServices = Omit<PlatformServices, 'billing'>;
+
 export interface DevPlatform {
-  services: PlatformServices;
+  services: DevServices;
   /** Downloads the audio at `url` as if it had been recorded. */
   downloadClip: (url: string) => Promise<RecordedClip>;
 }

@@ -8,8 +8,6 @@ import { addSampleClips } from './sample-clips';
 
 /** Returns the platform's services under the control of the developer menu. */
 export function addDeveloperControls({ services, downloadClip }: DevPlatform): PlatformServices {
-  return {
-    ...addSampleClips(addOfflineSwitch(services), downloadClip),
-    billing: createFakeBilling(createFakeAppStore(services.transport)),
-  };
+  const billing = createFakeBilling(createFakeAppStore(services.transport));
+  return addSampleClips(addOfflineSwitch({ ...services, billing }), downloadClip);
 }

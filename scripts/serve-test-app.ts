@@ -8,7 +8,7 @@ import { ROOT_DIRECTORY } from './lib/paths';
 
 const outputDirectory = path.join(ROOT_DIRECTORY, 'dev', 'dist');
 
-runExpo(['export', 'dev', '--platform', 'web', '--output-dir', outputDirectory]);
+runExpo(['export', '--platform', 'web', '--output-dir', outputDirectory, 'dev']);
 spawnSync(
   'serve',
   [outputDirectory, '--single', '--no-compression', '--listen', new URL(APP_URL).port],

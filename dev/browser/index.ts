@@ -7,7 +7,6 @@ import { useExpoRecorder } from '@/lib/device/recorder';
 import { createTransport } from '@/lib/device/transport';
 import { showToast } from '@/lib/toast';
 
-import { createFakeBilling } from '../billing/fake-billing';
 import { getDevServerUrl, type DevPlatform } from '../platform';
 import { browserAudioCache } from './audio-cache';
 import { exposeAutomation } from './automation';
@@ -45,7 +44,6 @@ export function createBrowserPlatform(): DevPlatform {
       reminders: browserReminders,
       openSystemSettings: async () => showToast('On a phone, this opens the system settings.'),
       shareCsvFile: downloadCsvFile,
-      billing: createFakeBilling(),
     },
   };
 }
