@@ -23,19 +23,29 @@ export interface ApiClientOptions {
   timeoutMs?: number;
 }
 
+function readText(response: Response): Promise<string> {
+  return response.text();
+}
+
 export function createApiClient({
   transport,
   appVersion,
   credentials,
   timeoutMs,
 }: ApiClientOptions): ApiClient {
+  async function fetchResponse(request: Request): Promise<Response> {
+    const { response, body } = await fetchWithTimeout(transport, request, readText, timeoutMs);
+    // A 204 response may not have a body, not even an empty one.
+    return new Response(body || null, { status: response.status, headers: response.headers });
+  }
+
   function sendWithToken(request: Request, accessToken: string): Promise<Response> {
     request.headers.set('Authorization', `Bearer ${accessToken}`);
-    return fetchWithTimeout(transport, request, timeoutMs);
+    return fetchResponse(request);
   }
 
   async function sendRequest(request: Request): Promise<Response> {
-    if (!credentials) return fetchWithTimeout(transport, request, timeoutMs);
+    if (!credentials) return fetchResponse(request);
     const accessToken = await credentials.getAccessToken();
     const response = await sendWithToken(request.clone(), accessToken);
     if (response.status !== 401) return response;
@@ -58,7 +68,7 @@ export async function getResponseData<Data>(
   call: Promise<{ data?: Data; error?: unknown; response: Response }>,
 ): Promise<Data> {
   const { data, error, response } = await call.catch((cause: unknown) => {
-    // Anything but an ApiError comes from reading or parsing the body.
+    // Anything but an ApiError comes from parsing the body.
     throw cause instanceof ApiError ? cause : new ApiError('invalid_response');
   });
   if (response.ok) return data as Data;

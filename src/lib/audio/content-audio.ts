@@ -12,6 +12,10 @@ export function getExampleAudioKey(exampleId: string): string {
   return `example-${exampleId}`;
 }
 
+async function readBytes(response: Response): Promise<Uint8Array<ArrayBuffer>> {
+  return new Uint8Array(await response.arrayBuffer());
+}
+
 /** Returns a local URI for the content audio `key`, and downloads it when it is not cached. */
 export async function loadContentAudio(services: AudioServices, key: string): Promise<string> {
   const { audioCache, connectivity, transport } = services;
@@ -20,11 +24,10 @@ export async function loadContentAudio(services: AudioServices, key: string): Pr
   if (!connectivity.isOnline()) throw new ApiError('network_error');
 
   const request = new Request(`${transport.baseUrl}/media/audio/${key}`);
-  const response = await fetchWithTimeout(transport, request);
+  const { response, body: bytes } = await fetchWithTimeout(transport, request, readBytes);
   // A Wi-Fi login page answers 200 with HTML, and a dropped connection can cut the body short.
   const isAudio = response.ok && response.headers.get('Content-Type')?.startsWith('audio/');
   if (!isAudio) throw new ApiError('invalid_response', response.status);
-  const bytes = new Uint8Array(await response.arrayBuffer());
   const expectedLength = Number(response.headers.get('Content-Length') ?? bytes.length);
   if (bytes.length === 0 || bytes.length !== expectedLength) throw new ApiError('invalid_response');
   return audioCache.store(key, bytes);
