@@ -1,6 +1,13 @@
 import { renderHook } from '@testing-library/react-native';
-import { createAudioPlayer, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import {
+  createAudioPlayer,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+  useAudioRecorder,
+} from 'expo-audio';
+import { Platform } from 'react-native';
 
+import { DEACTIVATION_DELAY_MS, setAudioMode } from './audio-mode';
 import { createPlayer } from './player';
 import { useExpoRecorder } from './recorder';
 
@@ -8,11 +15,20 @@ jest.mock('expo-audio', () => ({
   RecordingPresets: { HIGH_QUALITY: { extension: '.m4a' } },
   createAudioPlayer: jest.fn(),
   useAudioRecorder: jest.fn(),
+  setIsAudioActiveAsync: jest.fn(async () => undefined),
   // On iOS, allowing recording throws unless the same call also plays in silent mode.
   setAudioModeAsync: jest.fn(async (mode) => {
     if (mode.allowsRecording && !mode.playsInSilentMode) throw new Error('impossible audio mode');
   }),
 }));
+
+beforeEach(async () => {
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+  await setAudioMode({ allowsRecording: false });
+  jest.clearAllMocks();
+});
+
+afterEach(() => jest.useRealTimers());
 
 function getAudioMode() {
   return jest.mocked(setAudioModeAsync).mock.lastCall[0];
@@ -130,6 +146,37 @@ describe('the player', () => {
     sendStatus({ error: 'unsupported format' });
 
     await expect(playback).rejects.toThrow('audio playback failed');
+  });
+
+  test('deactivates the idle audio session on iOS only', async () => {
+    const { playback, sendStatus } = await startPlayback();
+
+    sendStatus({ isLoaded: true, didJustFinish: true });
+    await playback;
+    jest.advanceTimersByTime(DEACTIVATION_DELAY_MS);
+
+    const expectedCalls = Platform.OS === 'ios' ? [[false]] : [];
+    expect(jest.mocked(setIsAudioActiveAsync).mock.calls).toEqual(expectedCalls);
+  });
+
+  test('keeps the audio session for the recording that interrupts a playback', async () => {
+    const { player, playback } = await startPlayback();
+
+    player.stop();
+    await playback;
+    await setAudioMode({ allowsRecording: true });
+    jest.advanceTimersByTime(DEACTIVATION_DELAY_MS);
+
+    expect(setIsAudioActiveAsync).not.toHaveBeenCalled();
+  });
+
+  test('does not play or leave the recording mode during a recording', async () => {
+    await setAudioMode({ allowsRecording: true });
+
+    await createPlayer().play('file:///word.m4a', 1);
+
+    expect(createAudioPlayer).not.toHaveBeenCalled();
+    expect(getAudioMode().allowsRecording).toBe(true);
   });
 
   test('new audio stops the current audio', async () => {

@@ -2,7 +2,7 @@ import { createAudioPlayer } from 'expo-audio';
 
 import type { Player } from '@/lib/services';
 
-import { setAudioMode } from './audio-mode';
+import { isInRecordingMode, scheduleSessionDeactivation, setAudioMode } from './audio-mode';
 
 const LOAD_TIMEOUT_MS = 20_000;
 
@@ -42,11 +42,17 @@ export function createPlayer(): Player {
 
   return {
     async play(uri, rate) {
+      // On iOS, leaving the recording mode would stop the recorder in the middle of an answer.
+      if (isInRecordingMode()) return;
       currentPlayback?.abort();
       const playback = new AbortController();
       currentPlayback = playback;
-      await setAudioMode({ allowsRecording: false });
-      if (!playback.signal.aborted) await playUntilAborted(uri, rate, playback.signal);
+      try {
+        await setAudioMode({ allowsRecording: false });
+        if (!playback.signal.aborted) await playUntilAborted(uri, rate, playback.signal);
+      } finally {
+        if (currentPlayback === playback) scheduleSessionDeactivation();
+      }
     },
     stop() {
       currentPlayback?.abort();

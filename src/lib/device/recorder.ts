@@ -10,7 +10,7 @@ import { useMemo } from 'react';
 
 import type { MicrophonePermission, RecordedClip, Recorder } from '@/lib/services';
 
-import { setAudioMode } from './audio-mode';
+import { scheduleSessionDeactivation, setAudioMode } from './audio-mode';
 
 /** Mono AAC in M4A. Sixty seconds are about 360 kB, far below the server's 2 MB limit. */
 const RECORDING_OPTIONS: RecordingOptions = {
@@ -34,6 +34,7 @@ async function stopRecorder(recorder: AudioRecorder): Promise<void> {
   } finally {
     // While recording is allowed, iOS plays quietly through the earpiece.
     await setAudioMode({ allowsRecording: false });
+    scheduleSessionDeactivation();
   }
 }
 
@@ -44,8 +45,8 @@ export function useExpoRecorder(openClip: (uri: string) => Promise<RecordedClip>
   return useMemo(
     () => ({
       async start() {
-        await setAudioMode({ allowsRecording: true });
         try {
+          await setAudioMode({ allowsRecording: true });
           // Without options, expo-audio would overwrite the previous clip, which may be resent.
           await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
           recorder.record();
