@@ -5,6 +5,8 @@ import type { Connectivity } from '@/lib/services';
 export function createConnectivity(baseUrl: string): Connectivity {
   // The default reachability address belongs to a third party.
   NetInfo.configure({
+    // Android's own check also asks a third party, and reports no internet where that is blocked.
+    useNativeReachability: false,
     reachabilityUrl: `${baseUrl}/health`,
     reachabilityMethod: 'GET',
     reachabilityTest: (response) => Promise.resolve(response.ok),
