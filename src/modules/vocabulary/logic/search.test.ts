@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { loadDictionary } from '@/data/dictionary/loaders';
 import { LANGUAGES } from '@/lib/i18n/languages';
 
-import { createSearchIndex, searchWords } from './search';
+import { createSearchIndex, extendSearchIndex, searchWords } from './search';
 
 const indexes = {};
 
@@ -111,4 +111,15 @@ test('any word is found by each form of its characters and pinyin', () => {
     }),
     { seed: 1, numRuns: 50 },
   );
+});
+
+test('an index built in batches equals one built at once', () => {
+  const words = indexes.en.words.slice(0, 50);
+  const index = createSearchIndex(words, 0);
+
+  extendSearchIndex(index, 20);
+  expect(index.entries).toHaveLength(20);
+  extendSearchIndex(index, Infinity);
+
+  expect(index).toEqual(createSearchIndex(words));
 });

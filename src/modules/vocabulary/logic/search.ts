@@ -73,8 +73,17 @@ function createEntry(word: Word): SearchEntry {
   };
 }
 
-export function createSearchIndex(words: readonly Word[]): SearchIndex {
-  return { words, entries: words.map(createEntry) };
+/** Indexes up to `wordCount` more words. A search needs all of them. */
+export function extendSearchIndex({ words, entries }: SearchIndex, wordCount: number): void {
+  for (const word of words.slice(entries.length, entries.length + wordCount)) {
+    entries.push(createEntry(word));
+  }
+}
+
+export function createSearchIndex(words: readonly Word[], wordCount = words.length): SearchIndex {
+  const index: SearchIndex = { words, entries: [] };
+  extendSearchIndex(index, wordCount);
+  return index;
 }
 
 function rankByHanzi({ simplified, traditional }: Word, hanzi: string): number {

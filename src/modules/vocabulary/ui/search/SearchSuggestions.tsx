@@ -6,6 +6,7 @@ import { getWords, useDictionary } from '@/data/dictionary';
 import { spacing } from '@/lib/theme';
 
 import { useRecentWords } from '../../data/use-recent-words';
+import { useSearchIndexPreload } from '../../data/use-word-index';
 import { LevelBadge } from '../LevelBadge';
 import { WordRow } from '../WordRow';
 
@@ -17,6 +18,7 @@ export function SearchSuggestions({ onSelectQuery }: { onSelectQuery: (query: st
   const { t } = useTranslation();
   const dictionary = useDictionary();
   const recentWords = useRecentWords();
+  useSearchIndexPreload();
   const words = getWords(dictionary, recentWords.wordIds);
   const sampleMeaning = dictionary.wordsById.get(SAMPLE_WORD_ID)?.meaning.split('; ')[0] ?? '';
   const samples = [
