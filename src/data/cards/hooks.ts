@@ -1,4 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -13,9 +15,19 @@ export function useOwnerId(): string {
   return useStore(useRuntime().cards.store, (state) => state.ownerId);
 }
 
-/** Returns the cards of the words in study. */
+/** Returns the cards of the words in study. A covered screen catches up when it is focused. */
 export function useCards(): ReadonlyMap<string, StoredCard> {
-  return useStore(useRuntime().cards.store, (state) => state.cardsByWordId);
+  const { store } = useRuntime().cards;
+  const isFocused = useIsFocused();
+  // Every visited tab stays mounted, and would scan all cards again on each grade.
+  const subscribe = useCallback(
+    (listener: () => void) =>
+      store.subscribe((state, previousState) => {
+        if (isFocused || state.ownerId !== previousState.ownerId) listener();
+      }),
+    [isFocused, store],
+  );
+  return useSyncExternalStore(subscribe, () => store.getState().cardsByWordId);
 }
 
 export function useCard(wordId: string): StoredCard | undefined {

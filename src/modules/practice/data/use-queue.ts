@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 
+import { useCards } from '@/data/cards';
 import type { ReviewMode } from '@/data/cards/review-types';
 import { createListWordIdsQuery } from '@/data/dictionary';
 import { useRuntime } from '@/data/runtime-context';
@@ -9,7 +10,6 @@ import { useServices } from '@/lib/services';
 import { useSettings } from '@/lib/settings';
 import { useNow } from '@/lib/use-now';
 
-import { useFocusedCards } from './use-focused-cards';
 import { buildQueue, type ReviewQueue } from '../logic/queue';
 
 const FIRST_LIST_ID = 'hsk3-1';
@@ -23,7 +23,7 @@ export interface LiveQueue extends ReviewQueue {
 
 /** Returns the current queue. `includesWord` must keep its identity between renders. */
 export function useQueue(includesWord?: (wordId: string) => boolean): LiveQueue {
-  const cards = useFocusedCards();
+  const cards = useCards();
   const now = useNow();
   const dailyNewWordCap = useSettings((settings) => settings.dailyNewWordCap);
   return useMemo(

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
-import { useOwnerId } from '@/data/cards';
+import { useCards, useOwnerId } from '@/data/cards';
 import { countReviews } from '@/data/cards/reviews';
 import { useRuntime } from '@/data/runtime-context';
 import { useProgressQueryKey } from '@/data/sync';
@@ -10,7 +10,6 @@ import type { SqlExecutor } from '@/lib/database/database';
 import { useNow } from '@/lib/use-now';
 
 import { countStreakDays } from './streak';
-import { useFocusedCards } from './use-focused-cards';
 
 /** Reads the current owner's logs, and reads them again after a sync or a grade. */
 function useLogQuery<Data>(
@@ -19,7 +18,7 @@ function useLogQuery<Data>(
 ): Data | undefined {
   const { database } = useRuntime();
   const ownerId = useOwnerId();
-  const cards = useFocusedCards();
+  const cards = useCards();
   const previousCards = useRef(cards);
 
   const { data, refetch } = useQuery({

@@ -4,11 +4,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Screen, ScreenHeader, StateView, Text, type ButtonProps } from '@/components';
+import { useCards } from '@/data/cards';
 import { findList, useListWordIds, type WordList } from '@/data/dictionary';
 import { useRuntime } from '@/data/runtime-context';
 import { useInterfaceLanguage } from '@/lib/i18n';
 
-import { useFocusedCards } from '../data/use-focused-cards';
 import { useQueue } from '../data/use-queue';
 import { findNewWordOffer, rankWeakestWords } from '../logic/suggestions';
 import { DailyCapSheet } from './settings/DailyCapRow';
@@ -31,7 +31,7 @@ export function EmptyQueue({
   const { describeNextCard } = useScheduleText();
   const language = useInterfaceLanguage();
   const runtime = useRuntime();
-  const cards = useFocusedCards();
+  const cards = useCards();
   const queue = useQueue(includesWord);
   const [isCapSheetVisible, setIsCapSheetVisible] = useState(false);
   const addition = useMutation({
