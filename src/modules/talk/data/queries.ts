@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { useAccountQueryKey, useAccountRefresh, useApi, useUserId } from '@/data/account';
 import { getResponseData } from '@/lib/api';
@@ -8,15 +9,28 @@ import { useTalkApi } from './talk-api';
 
 const HISTORY_QUERY_NAME = 'talk-history';
 
+/** Returns the talk's query, and the function that takes over from its finished session. */
 export function useTalkQuery(talkId: string) {
-  return useQuery({
+  const api = useTalkApi(talkId);
+  const updateTalk = useTalkUpdate();
+  const finishedTalkIdRef = useRef<string | null>(null);
+
+  const query = useQuery({
     queryKey: useAccountQueryKey('talk', talkId),
-    queryFn: useTalkApi(talkId).fetchTalk,
+    // If the end request was lost, fetching would resume the talk and its charge at reconnect.
+    queryFn: () => (finishedTalkIdRef.current === talkId ? api.endTalk() : api.fetchTalk()),
     enabled: useUserId() !== null,
     // A running talk follows the server by itself. A recap is refetched for fresh audio URLs.
-    staleTime: (query) => (query.state.data?.status === 'active' ? Infinity : 10 * 60_000),
+    staleTime: ({ state }) => (state.data?.status === 'active' ? Infinity : 10 * 60_000),
     gcTime: 10_000,
   });
+
+  function finishTalk(endedTalk: TalkDetail | null): void {
+    finishedTalkIdRef.current = talkId;
+    updateTalk(talkId, endedTalk);
+  }
+
+  return { talk: query.data, error: query.error, refetch: query.refetch, finishTalk };
 }
 
 /** Returns the function that stores a talk's latest state. Null makes its screen fetch it. */

@@ -277,6 +277,20 @@ describe('time and ending', () => {
     ]);
   });
 
+  test('a talk whose end request failed is ended again instead of resumed', async () => {
+    const endTalk = jest
+      .fn(() => ENDED_TALK)
+      .mockImplementationOnce(() => createErrorResponse(502, {}));
+    await openTalk({ handlers: { [END_ROUTE]: endTalk } });
+
+    await press('end-talk');
+    await press('confirm');
+    await advanceTime(10);
+
+    expect(endTalk).toHaveBeenCalledTimes(2);
+    expect(screen.getByTestId('recap-screen')).toBeOnTheScreen();
+  });
+
   test('going back asks first', async () => {
     const { api } = await renderApp({ isSignedIn: true });
     act(() => router.push(`/talks/${ACTIVE_TALK.id}`));
@@ -368,6 +382,22 @@ describe('the lobby', () => {
 
     const { body } = api.requests.find(({ route }) => route === 'POST /talks');
     expect(body.targetWordIds).toEqual(['cha2']);
+  });
+
+  test('ignores card changes while covered, and catches up when focused', async () => {
+    const { runtime } = await openTalk({ url: '/talk' });
+    act(() => router.push('/talks'));
+    await advanceTime(1000);
+    const findTargetWords = () =>
+      screen.queryByTestId('target-words', { includeHiddenElements: true });
+
+    await act(() => runtime.cards.addWords(['cha2']));
+    await advanceTime(1000);
+    expect(findTargetWords()).toBeNull();
+
+    act(() => router.back());
+    await advanceTime(1000);
+    expect(findTargetWords()).not.toBeNull();
   });
 
   test('cannot start a talk offline', async () => {

@@ -6,7 +6,7 @@ import { ErrorView, NotFoundView, Screen, ScreenHeader, Skeleton, StateView } fr
 import { useUserId } from '@/data/account';
 import { hasErrorCode, isNetworkError } from '@/lib/api';
 
-import { useTalkQuery, useTalkResultsRefresh, useTalkUpdate } from '../data/queries';
+import { useTalkQuery, useTalkResultsRefresh } from '../data/queries';
 import { useUnfinishedTalkRecord } from '../data/unfinished-talk';
 import { ActiveTalk } from './active/ActiveTalk';
 import { Recap } from './recap/Recap';
@@ -33,8 +33,7 @@ function TalkPlaceholder({ error, onRetry }: { error: Error | null; onRetry: () 
 /** One talk: the conversation while it is active, and its recap afterwards. */
 export function TalkScreen() {
   const { talkId } = useLocalSearchParams<{ talkId: string }>();
-  const { data: talk, error, refetch } = useTalkQuery(talkId);
-  const updateTalk = useTalkUpdate();
+  const { talk, error, refetch, finishTalk } = useTalkQuery(talkId);
 
   const isUnknown = !talk && !hasErrorCode(error, 'not_found');
   const isActive = isUnknown ? null : talk?.status === 'active';
@@ -45,9 +44,7 @@ export function TalkScreen() {
     if (isActive === false) refreshTalkResults();
   }, [isActive]);
 
-  if (talk?.status === 'active') {
-    return <ActiveTalk talk={talk} onFinished={(endedTalk) => updateTalk(talkId, endedTalk)} />;
-  }
+  if (talk?.status === 'active') return <ActiveTalk talk={talk} onFinished={finishTalk} />;
   if (talk) return <Recap talk={talk} />;
   return (
     <Screen header={<ScreenHeader exit="close" />}>
