@@ -4,8 +4,6 @@ import { useOwnerId } from '@/data/cards';
 import { useRuntime } from '@/data/runtime-context';
 import { useProgressQueryKey, useRequestSync } from '@/data/sync';
 
-import type { UnfinishedTest } from '../logic/types';
-import { createAttempt } from '../logic/unfinished-test';
 import {
   deleteUnfinishedTest,
   insertUnfinishedTest,
@@ -14,6 +12,8 @@ import {
   selectUnfinishedTest,
   updateUnfinishedTest,
 } from './tables';
+import type { UnfinishedTest } from '../logic/types';
+import { createAttempt } from '../logic/unfinished-test';
 
 function useTestStorage() {
   return {

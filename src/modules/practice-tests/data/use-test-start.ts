@@ -7,11 +7,11 @@ import { getWordAudioKey, loadContentAudio } from '@/lib/audio';
 import { useServices } from '@/lib/services';
 import { downloadAudio } from '@/modules/vocabulary';
 
+import { useInsertTest } from './queries';
 import { generateQuestions } from '../logic/generator';
 import type { TestLevel } from '../logic/levels';
 import { isListening } from '../logic/scoring';
 import { createTest } from '../logic/unfinished-test';
-import { useInsertTest } from './queries';
 
 /** Generates a test and starts its clock once all its audio is cached. Unmounting cancels it. */
 export function useTestStart(level: TestLevel) {

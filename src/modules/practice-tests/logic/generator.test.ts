@@ -4,7 +4,7 @@ import { loadDictionary } from '@/data/dictionary/loaders';
 import { createRandom } from '@/lib/random';
 
 import { generateQuestions } from './generator';
-import { findLevel, formatLevelId, TEST_LEVELS } from './levels';
+import { findLevel, TEST_LEVELS } from './levels';
 import { isListening } from './scoring';
 
 let dictionary;
@@ -59,11 +59,4 @@ test('another seed draws other words', () => {
     generateTest(findLevel('hsk3-1'), { seed }).map(({ wordId }) => wordId);
 
   expect(getWordIds(1).sort()).not.toEqual(getWordIds(2).sort());
-});
-
-test.each([
-  ['hsk2-4', 'HSK 2.0 · 4'],
-  ['hsk3-7-9', 'HSK 3.0 · 7–9'],
-])('%s is formatted as %s', (levelId, expectedText) => {
-  expect(formatLevelId(levelId)).toBe(expectedText);
 });

@@ -1,6 +1,6 @@
 import type { Dictionary, Word } from '@/data/dictionary/types';
 import { createQuestion, type QuizDirection } from '@/data/quiz/questions';
-import { shuffleItems, type Random } from '@/lib/random';
+import type { Random } from '@/lib/random';
 
 import { getLevelWords, type TestLevel } from './levels';
 import type { TestQuestion } from './types';
@@ -16,9 +16,11 @@ interface TestRequest {
 /** Draws words with distinct headwords whose meanings do not quote the answer. */
 function drawWords({ dictionary, level, random }: TestRequest): Word[] {
   const wordsByHeadword = new Map<string, Word>();
-  for (const word of shuffleItems(getLevelWords(dictionary, level), random)) {
+  const candidates = getLevelWords(dictionary, level);
+  while (wordsByHeadword.size < level.questionCount) {
+    const [word] = candidates.splice(Math.floor(random() * candidates.length), 1);
+    if (!word) break;
     if (!word.meaning.includes(word.simplified)) wordsByHeadword.set(word.simplified, word);
-    if (wordsByHeadword.size === level.questionCount) break;
   }
   return [...wordsByHeadword.values()];
 }

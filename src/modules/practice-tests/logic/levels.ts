@@ -50,8 +50,3 @@ export function getLevelWords(dictionary: Dictionary, { standard, hskLevel }: Te
   const field = `${standard}Level` as const;
   return dictionary.words.filter((word) => word[field] === hskLevel);
 }
-
-/** Formats `hsk3-7-9` as `HSK 3.0 · 7–9`. */
-export function formatLevelId(levelId: string): string {
-  return levelId.replace(/^hsk(\d)-/, 'HSK $1.0 · ').replace('-', '–');
-}

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Button, ListRow, RowGroup, SectionTitle } from '@/components';
 import { useFormatters } from '@/lib/i18n';
 
-import { formatLevelId } from '../logic/levels';
+import { getAttemptPath } from './paths';
+import { useLevelTitle } from './use-level-title';
 import { isListening } from '../logic/scoring';
 import type { TestAttempt } from '../logic/types';
-import { getAttemptPath } from './paths';
 
 const INITIAL_ROW_COUNT = 5;
 const PAGE_SIZE = 20;
@@ -16,6 +16,7 @@ const PAGE_SIZE = 20;
 /** Past attempts, each of which opens its result. Renders nothing without any. */
 export function AttemptList({ attempts }: { attempts: readonly TestAttempt[] }) {
   const { t } = useTranslation();
+  const formatLevelTitle = useLevelTitle();
   const { formatDateTime } = useFormatters();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   if (attempts.length === 0) return null;
@@ -32,7 +33,7 @@ export function AttemptList({ attempts }: { attempts: readonly TestAttempt[] }) 
         {attempts.slice(0, rowCount).map((attempt) => (
           <ListRow
             key={attempt.id}
-            label={formatLevelId(attempt.level)}
+            label={formatLevelTitle(attempt.level)}
             description={formatDescription(attempt)}
             value={`${attempt.score}/${attempt.total}`}
             onPress={() => router.push(getAttemptPath(attempt.id))}

@@ -24,12 +24,11 @@ beforeEach(() => {
   services = createTestServices();
 });
 
-async function launchApp({ url = TEST_URL, current = ULTIMATE, handlers = {}, prepare } = {}) {
+async function launchApp({ url = TEST_URL, current = ULTIMATE, handlers = {} } = {}) {
   ({ runtime } = await renderApp({
     url,
     isSignedIn: true,
     services,
-    prepare,
     handlers: { ...createBillingHandlers({ current }), ...handlers },
   }));
   await advanceTime(100);

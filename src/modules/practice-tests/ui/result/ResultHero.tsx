@@ -5,13 +5,14 @@ import { Hero, IconButton, Row, StatTiles, Text } from '@/components';
 import { formatDuration, useFormatters } from '@/lib/i18n';
 import { closeScreen } from '@/lib/navigation';
 
-import { formatLevelId } from '../../logic/levels';
 import { getVerdict, groupBySection } from '../../logic/scoring';
 import type { TestAttempt } from '../../logic/types';
+import { useLevelTitle } from '../use-level-title';
 
 export function ResultHero({ attempt }: { attempt: TestAttempt }) {
   const { t } = useTranslation();
-  const { formatDate, formatPercent } = useFormatters();
+  const formatLevelTitle = useLevelTitle();
+  const { formatDateTime, formatPercent } = useFormatters();
   const { level, score, total, answers, durationSeconds, takenAt } = attempt;
   const sectionStatistics = groupBySection(answers).map((section) => ({
     value: `${section.score}/${section.entries.length}`,
@@ -22,9 +23,14 @@ export function ResultHero({ attempt }: { attempt: TestAttempt }) {
   return (
     <Hero isFullBleed watermark="考">
       <Row style={styles.titleRow}>
-        <Text variant="cardTitle" size={15} color="onFill" role="heading" style={styles.title}>
-          {`${formatLevelId(level)} · ${formatDate(takenAt)}`}
-        </Text>
+        <View style={styles.title}>
+          <Text variant="cardTitle" color="onFill" role="heading">
+            {formatLevelTitle(level)}
+          </Text>
+          <Text variant="caption" color="onFill">
+            {formatDateTime(takenAt)}
+          </Text>
+        </View>
         <IconButton
           icon="x"
           variant="onFill"

@@ -14,7 +14,7 @@ import {
   Text,
   Toggle,
 } from '@/components';
-import { findList, useDictionary } from '@/data/dictionary';
+import { useDictionary } from '@/data/dictionary';
 import { formatDuration, useFormatters } from '@/lib/i18n';
 import { useIsAudioAvailable } from '@/modules/practice';
 import { formatLevelName } from '@/modules/vocabulary';
@@ -37,7 +37,7 @@ function IntroHero({ level, bestRatio }: { level: TestLevel; bestRatio: number |
   const { t } = useTranslation();
   const { formatNumber, formatPercent } = useFormatters();
   return (
-    <Hero watermark={findList(level.id)?.glyph} watermarkSize={130}>
+    <Hero watermark="考" watermarkSize={150}>
       <View>
         <Text variant="overline" color="onFill">
           {STANDARD_NAMES[level.standard]}
@@ -81,6 +81,9 @@ export function TestIntro({ level, attempts, otherTest }: TestIntroProps) {
   const footer = (
     <>
       {otherTest && <Notice icon="clock" message={t('practiceTests.intro.otherTest')} />}
+      {isListeningAvailable && !isListeningEnabled && (
+        <Notice icon="volume-x" message={t('practiceTests.intro.listeningOff')} />
+      )}
       {includesListening && hasDownloadFailed && (
         <Notice
           icon="alert-triangle"
@@ -115,10 +118,10 @@ export function TestIntro({ level, attempts, otherTest }: TestIntroProps) {
     >
       {otherTest && <UnfinishedTestCard test={otherTest} />}
       <IntroHero level={level} bestRatio={getBestRatio(attempts, level.id)} />
-      {!includesListening && (
+      {!isListeningAvailable && (
         <Notice
-          icon={isListeningAvailable ? 'volume-x' : 'wifi-off'}
-          message={t(`practiceTests.intro.${isListeningAvailable ? 'listeningOff' : 'offline'}`)}
+          icon="wifi-off"
+          message={t('practiceTests.intro.offline')}
           testID="listening-excluded"
         />
       )}

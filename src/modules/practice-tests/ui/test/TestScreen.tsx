@@ -7,20 +7,22 @@ import { openPaywall } from '@/lib/navigation';
 
 import { useAttempts, useUnfinishedTest } from '../../data/queries';
 import { useTestAccess } from '../../data/use-test-access';
-import { findLevel, formatLevelId, type TestLevel } from '../../logic/levels';
+import { findLevel, type TestLevel } from '../../logic/levels';
 import { getAttemptPath } from '../paths';
 import { PendingScreen } from '../PendingScreen';
+import { useLevelTitle } from '../use-level-title';
 import { TestIntro } from './TestIntro';
 import { TestPlayer } from './TestPlayer';
 
 function LockedScreen({ level }: { level: TestLevel }) {
   const { t } = useTranslation();
+  const formatLevelTitle = useLevelTitle();
   return (
     <Screen header={<ScreenHeader />}>
       <StateView
         icon="lock"
         accent="premium"
-        title={formatLevelId(level.id)}
+        title={formatLevelTitle(level.id)}
         message={t('practiceTests.lockedMessage')}
         action={{
           label: t('practiceTests.unlock'),
