@@ -1159,61 +1159,66 @@ components:
       - yearly
       type: string
     Card:
-      type: object
       properties:
         wordId:
+          maxLength: 128
+          pattern: ^[-a-zA-Z0-9_]+$
           type: string
         state:
           $ref: '#/components/schemas/CardState'
         easeFactor:
+          maximum: 3
+          minimum: 1.3
           type: number
-          format: double
         intervalDays:
+          maximum: 36500
+          minimum: 0
           type: number
-          format: double
         reps:
+          maximum: 2147483647
+          minimum: 0
           type: integer
         lapses:
+          maximum: 2147483647
+          minimum: 0
           type: integer
         dueAt:
-          type: integer
+          description: Epoch milliseconds.
           maximum: 8640000000000000
           minimum: 0
-          format: int64
-          description: Epoch milliseconds.
+          type: integer
         updatedAt:
-          type: integer
+          description: Epoch milliseconds.
           maximum: 8640000000000000
           minimum: 0
-          format: int64
-          description: Epoch milliseconds.
+          type: integer
         addedAt:
-          type: integer
+          description: Epoch milliseconds.
           maximum: 8640000000000000
           minimum: 0
-          format: int64
-          description: Epoch milliseconds.
+          type: integer
         firstReviewedAt:
-          type: integer
+          description: Epoch milliseconds.
           maximum: 8640000000000000
           minimum: 0
-          format: int64
           nullable: true
-          description: Epoch milliseconds.
+          type: integer
         isRemoved:
           type: boolean
       required:
-      - addedAt
-      - dueAt
-      - easeFactor
-      - firstReviewedAt
-      - intervalDays
-      - isRemoved
-      - lapses
-      - reps
-      - state
-      - updatedAt
       - wordId
+      - state
+      - easeFactor
+      - intervalDays
+      - reps
+      - lapses
+      - dueAt
+      - updatedAt
+      - addedAt
+      - firstReviewedAt
+      - isRemoved
+      title: CardRow
+      type: object
     CardPage:
       type: object
       description: Subclasses add their rows with `source="rows"`.
@@ -1260,6 +1265,7 @@ components:
       - learning
       - review
       - relearning
+      title: CardState
       type: string
     CardUploadRequest:
       type: object
@@ -1271,7 +1277,7 @@ components:
         cards:
           type: array
           items:
-            $ref: '#/components/schemas/UploadedCardRequest'
+            $ref: '#/components/schemas/UploadedCard'
           description: At most 2000 rows.
       required:
       - cards
@@ -1581,7 +1587,7 @@ components:
         logs:
           type: array
           items:
-            $ref: '#/components/schemas/ReviewLogRequest'
+            $ref: '#/components/schemas/ReviewLog'
           description: At most 2000 rows.
       required:
       - logs
@@ -1761,66 +1767,38 @@ components:
       required:
       - resetEpoch
     ReviewLog:
-      type: object
       properties:
         id:
-          type: string
           format: uuid
-        wordId:
           type: string
+        wordId:
           maxLength: 128
           pattern: ^[-a-zA-Z0-9_]+$
+          type: string
         grade:
-          type: integer
           maximum: 4
           minimum: 1
+          type: integer
         mode:
           $ref: '#/components/schemas/ReviewMode'
         reviewedAt:
-          type: integer
+          description: Epoch milliseconds.
           maximum: 8640000000000000
           minimum: 0
-          format: int64
-          description: Epoch milliseconds.
+          type: integer
       required:
-      - grade
       - id
+      - wordId
+      - grade
       - mode
       - reviewedAt
-      - wordId
-    ReviewLogRequest:
+      title: ReviewLogRow
       type: object
-      properties:
-        id:
-          type: string
-          format: uuid
-        wordId:
-          type: string
-          minLength: 1
-          maxLength: 128
-          pattern: ^[-a-zA-Z0-9_]+$
-        grade:
-          type: integer
-          maximum: 4
-          minimum: 1
-        mode:
-          $ref: '#/components/schemas/ReviewMode'
-        reviewedAt:
-          type: integer
-          maximum: 8640000000000000
-          minimum: 0
-          format: int64
-          description: Epoch milliseconds.
-      required:
-      - grade
-      - id
-      - mode
-      - reviewedAt
-      - wordId
     ReviewMode:
       enum:
       - flashcard
       - quiz
+      title: ReviewMode
       type: string
     RowRejection:
       type: object
@@ -2570,71 +2548,75 @@ components:
       required:
       - clip
       - turnId
-    UploadedCardRequest:
-      type: object
+    UploadedCard:
+      description: 'A guest''s card has a `mergeId`: the time of the sign-in, which
+        identifies the merge.'
       properties:
         wordId:
+          maxLength: 128
+          pattern: ^[-a-zA-Z0-9_]+$
           type: string
-          minLength: 1
         state:
           $ref: '#/components/schemas/CardState'
         easeFactor:
+          maximum: 3
+          minimum: 1.3
           type: number
-          format: double
         intervalDays:
+          maximum: 36500
+          minimum: 0
           type: number
-          format: double
         reps:
+          maximum: 2147483647
+          minimum: 0
           type: integer
         lapses:
+          maximum: 2147483647
+          minimum: 0
           type: integer
         dueAt:
-          type: integer
+          description: Epoch milliseconds.
           maximum: 8640000000000000
           minimum: 0
-          format: int64
-          description: Epoch milliseconds.
+          type: integer
         updatedAt:
-          type: integer
+          description: Epoch milliseconds.
           maximum: 8640000000000000
           minimum: 0
-          format: int64
-          description: Epoch milliseconds.
+          type: integer
         addedAt:
-          type: integer
+          description: Epoch milliseconds.
           maximum: 8640000000000000
           minimum: 0
-          format: int64
-          description: Epoch milliseconds.
+          type: integer
         firstReviewedAt:
-          type: integer
+          description: Epoch milliseconds.
           maximum: 8640000000000000
           minimum: 0
-          format: int64
           nullable: true
-          description: Epoch milliseconds.
+          type: integer
         isRemoved:
           type: boolean
         mergeId:
-          type: integer
+          description: Epoch milliseconds.
           maximum: 8640000000000000
           minimum: 0
-          format: int64
           nullable: true
-          description: For a guest's card, the time of the sign-in, which identifies
-            the merge.
+          type: integer
       required:
-      - addedAt
-      - dueAt
-      - easeFactor
-      - firstReviewedAt
-      - intervalDays
-      - isRemoved
-      - lapses
-      - reps
-      - state
-      - updatedAt
       - wordId
+      - state
+      - easeFactor
+      - intervalDays
+      - reps
+      - lapses
+      - dueAt
+      - updatedAt
+      - addedAt
+      - firstReviewedAt
+      - isRemoved
+      title: UploadedCardRow
+      type: object
   securitySchemes:
     accessToken:
       type: http

@@ -10,6 +10,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from config.errors import ApiError, ErrorCode
+from progress.bulk_insert import insert_rows
 from progress.models import SyncedRow, SyncState
 
 MAX_BATCH_SIZE = 2000
@@ -46,12 +47,22 @@ def lock_sync_state(*, user_id: UUID, reset_epoch: int) -> SyncState:
     return state
 
 
-def assign_revisions(*, state: SyncState, rows: Iterable[SyncedRow]) -> RevisionRange:
-    """Gives each row the next revision of the locked `state`. The caller saves the rows."""
+def write_rows(
+    model: type[SyncedRow],
+    *,
+    state: SyncState,
+    rows: Iterable[Mapping[str, Any]],
+    replace_by: Sequence[str] = (),
+) -> RevisionRange:
+    """Passes `rows` to `insert_rows`, each with the next revision of the locked `state`."""
     previous_revision = state.revision
-    for row in rows:
-        state.revision += 1
-        row.revision = state.revision
+    user_id = str(state.user_id)
+    revised_rows = [
+        {**row, "user_id": user_id, "revision": revision}
+        for revision, row in enumerate(rows, start=previous_revision + 1)
+    ]
+    insert_rows(model, revised_rows, replace_by=replace_by)
+    state.revision += len(revised_rows)
     state.save(update_fields=["revision"])
     return RevisionRange(previous=previous_revision, current=state.revision)
 
@@ -60,7 +71,9 @@ def get_page(model: type[SyncedRow], *, user_id: UUID, reset_epoch: int, cursor:
     """Returns the account's next rows after the revision `cursor`, as dictionaries."""
     _check_reset_epoch(get_sync_state(user_id=user_id), reset_epoch)
     changed_rows = model._default_manager.filter(user_id=user_id, revision__gt=cursor)
-    rows = list(changed_rows.order_by("revision").values()[:MAX_BATCH_SIZE])
+    # Parsing the same UUID for each row would be a large part of the time.
+    columns = [field.attname for field in model._meta.concrete_fields if field.name != "user"]
+    rows = list(changed_rows.order_by("revision").values(*columns)[:MAX_BATCH_SIZE])
     return Page(
         rows=rows,
         cursor=rows[-1]["revision"] if rows else cursor,

@@ -31,8 +31,7 @@ class Card(SyncedRow):
     added_at = models.BigIntegerField()
     first_reviewed_at = models.BigIntegerField(null=True)
     is_removed = models.BooleanField()
-    # The sign-in merges already applied to this card, so that a repeated one changes nothing.
-    # Space-separated, because an array column makes bulk_create several times slower.
+    # The space-separated ids of the sign-in merges applied, so that a repeated one changes nothing.
     merge_ids = models.TextField(blank=True)
 
     class Meta(SyncedRow.Meta):

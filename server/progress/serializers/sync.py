@@ -5,10 +5,8 @@ from typing import Any
 
 from rest_framework import serializers
 
+from progress.rows import MAX_EPOCH_MILLISECONDS, MAX_INTEGER
 from progress.sync import MAX_BATCH_SIZE, get_server_time
-
-MAX_EPOCH_MILLISECONDS = 8_640_000_000_000_000  # The last instant of a JavaScript Date.
-MAX_INTEGER = 2**31 - 1
 
 
 class EpochMillisecondsField(serializers.IntegerField):
