@@ -48,7 +48,7 @@ export function createCardStore(database: Database, clock: StampClock, ownerId: 
   const writeCards: CardStore['writeCards'] = async (cardOwnerId, work) => {
     const changedCards = await database.runTransaction(async (transaction) => {
       const cards = await work(transaction);
-      await upsertCards(transaction, cardOwnerId, cards);
+      if (cards.length > 0) await upsertCards(transaction, cardOwnerId, cards);
       return cards;
     });
     const state = store.getState();

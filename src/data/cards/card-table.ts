@@ -1,3 +1,4 @@
+import type { Schemas } from '@/lib/api/client';
 import type { SqlExecutor } from '@/lib/database/database';
 
 import { getOwnerUserId, type StoredCard } from './types';
@@ -19,10 +20,13 @@ const COLUMNS_BY_FIELD = {
 
 const FIELDS = Object.entries(COLUMNS_BY_FIELD);
 const COLUMNS = Object.values(COLUMNS_BY_FIELD);
-const SELECTED_FIELDS = FIELDS.map(([field, column]) => `${column} AS ${field}`).join(', ');
+const SYNCED_FIELDS = FIELDS.filter(([field]) => field !== 'isDirty')
+  .map(([field, column]) => `${column} AS ${field}`)
+  .join(', ');
 const REPLACED_COLUMNS = COLUMNS.map((column) => `${column} = excluded.${column}`).join(', ');
 
-const SELECT_SQL = `SELECT ${SELECTED_FIELDS} FROM cards WHERE owner_id = ?`;
+const SELECT_SQL = `SELECT ${SYNCED_FIELDS}, is_dirty AS isDirty FROM cards WHERE owner_id = ?`;
+const DIRTY_CARDS_SQL = 'FROM cards INDEXED BY dirty_cards WHERE owner_id = ? AND is_dirty';
 
 // One JSON parameter makes any number of cards a single call into the native module.
 // SQLite needs the WHERE clause to tell ON CONFLICT from a join's ON.
@@ -41,7 +45,7 @@ const COPY_SQL = `
 type CardRow = Omit<StoredCard, 'userId' | 'isRemoved' | 'isDirty'> &
   Record<'isRemoved' | 'isDirty', number>;
 
-function parseRow<Row extends CardRow>(row: Row, ownerId: string) {
+function parseRow(row: CardRow, ownerId: string): StoredCard {
   const userId = getOwnerUserId(ownerId);
   return { ...row, userId, isRemoved: row.isRemoved === 1, isDirty: row.isDirty === 1 };
 }
@@ -69,23 +73,31 @@ export function upsertCards(
   return executor.run(UPSERT_SQL, [ownerId, JSON.stringify(cards)]);
 }
 
-/** Returns unsent cards. `mergeId` is set on those that came from the guest. */
+/** Returns unsent cards as the server takes them. `mergeId` is set on those from the guest. */
 export async function selectDirtyCards(
   executor: SqlExecutor,
   ownerId: string,
   limit: number,
-): Promise<(StoredCard & { mergeId: number | null })[]> {
-  const rows = await executor.select<CardRow & { mergeId: number | null }>(
-    `SELECT ${SELECTED_FIELDS}, merge_id AS mergeId FROM cards INDEXED BY dirty_cards
-     WHERE owner_id = ? AND is_dirty LIMIT ?`,
+): Promise<Schemas['UploadedCard'][]> {
+  const rows = await executor.select<Omit<CardRow, 'isDirty'> & { mergeId: number | null }>(
+    `SELECT ${SYNCED_FIELDS}, merge_id AS mergeId ${DIRTY_CARDS_SQL} LIMIT ?`,
     [ownerId, limit],
   );
-  return rows.map((row) => parseRow(row, ownerId));
+  return rows.map((row) => ({ ...row, isRemoved: row.isRemoved === 1 }));
+}
+
+export async function selectDirtyWordIds(
+  executor: SqlExecutor,
+  ownerId: string,
+): Promise<Set<string>> {
+  const sql = `SELECT word_id AS wordId ${DIRTY_CARDS_SQL}`;
+  const rows = await executor.select<{ wordId: string }>(sql, [ownerId]);
+  return new Set(rows.map((row) => row.wordId));
 }
 
 export async function countDirtyCards(executor: SqlExecutor, ownerId: string): Promise<number> {
   const [row] = await executor.select<{ rowCount: number }>(
-    'SELECT count(*) AS rowCount FROM cards INDEXED BY dirty_cards WHERE owner_id = ? AND is_dirty',
+    `SELECT count(*) AS rowCount ${DIRTY_CARDS_SQL}`,
     [ownerId],
   );
   return row?.rowCount ?? 0;
@@ -103,7 +115,7 @@ export function copyGuestCards(
 export function markCardsSent(
   executor: SqlExecutor,
   ownerId: string,
-  sentCards: readonly StoredCard[],
+  sentCards: readonly Pick<StoredCard, 'wordId' | 'updatedAt'>[],
 ): Promise<void> {
   const stampsByWordId = Object.fromEntries(sentCards.map((card) => [card.wordId, card.updatedAt]));
   return executor.run(

@@ -35,7 +35,8 @@ export async function calibrateClock(
   const shiftMs = offsetMs - (storedOffsetMs ?? 0);
   const isDifferent = Math.abs(shiftMs) > (receivedAt - sentAt) / 2 + OFFSET_TOLERANCE_MS;
   if (!isDifferent) {
-    await writeOwnerValue(transaction, DEVICE_OWNER_ID, OFFSET_NAME, storedOffsetMs ?? 0);
+    if (storedOffsetMs === null)
+      await writeOwnerValue(transaction, DEVICE_OWNER_ID, OFFSET_NAME, 0);
     return false;
   }
   // Before the first measurement every stamp is off. Later, only a future one is known to be.

@@ -57,7 +57,9 @@ export async function adoptResetEpoch(
     });
   }
   await deleteProgress(transaction, backupOwnerId);
-  await writeOwnerValue(transaction, userId, RESET_EPOCH_NAME, resetEpoch);
+  if (localEpoch !== resetEpoch) {
+    await writeOwnerValue(transaction, userId, RESET_EPOCH_NAME, resetEpoch);
+  }
   return isReset;
 }
 

@@ -5,7 +5,7 @@ import { readOwnerValue, writeOwnerValue, type Database, type SqlExecutor } from
 import { clearDeletionMarker } from './account-deletion';
 import { calibrateClock } from './clock-offset';
 import { adoptResetEpoch } from './owner-rows';
-import { advanceCursors } from './paging';
+import { advanceCursors, readCursors } from './paging';
 import { SYNC_STEPS, SYNCED_TABLES } from './steps';
 import type { SyncContext } from './types';
 
@@ -62,6 +62,7 @@ export async function runSync(options: RunOptions): Promise<void> {
     api,
     resetEpoch,
     revision,
+    cursors: await readCursors(database, userId),
     runTransaction: (work) => database.runTransaction(guardWork(assertActive, work)),
     async writeCards(work) {
       await cards.writeCards(userId, guardWork(assertActive, work));
@@ -73,10 +74,10 @@ export async function runSync(options: RunOptions): Promise<void> {
     },
   };
   for (const step of SYNC_STEPS) await step.run(context);
-  await advanceCursors(context, SYNCED_TABLES, knownRevision);
-  await context.runTransaction((transaction) =>
-    writeOwnerValue(transaction, userId, SYNCED_AT_NAME, cards.clock.getDeviceTime()),
-  );
+  await context.runTransaction(async (transaction) => {
+    await advanceCursors(transaction, userId, SYNCED_TABLES, knownRevision);
+    await writeOwnerValue(transaction, userId, SYNCED_AT_NAME, cards.clock.getDeviceTime());
+  });
 }
 
 export interface SyncSummary {

@@ -2,6 +2,9 @@ import type { CardStore } from '@/data/cards/card-store';
 import type { ApiClient, Schemas } from '@/lib/api/client';
 import type { Database, SqlExecutor } from '@/lib/database';
 
+/** For each table, the revision up to which the device holds every row. */
+export type Cursors = Partial<Record<string, number>>;
+
 /** What a step gets for one sync of one account. */
 export interface SyncContext {
   userId: string;
@@ -9,6 +12,8 @@ export interface SyncContext {
   resetEpoch: number;
   /** The account's revision when this sync began. */
   revision: number;
+  /** The device's cursors when this sync began. */
+  cursors: Cursors;
   api: ApiClient;
   /** Like the database's, but it ends the sync instead once that is paused or signed out. */
   runTransaction: Database['runTransaction'];

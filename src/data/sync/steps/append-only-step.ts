@@ -54,16 +54,18 @@ export function createAppendOnlyStep<Row extends { id: string }>({
   }
 
   function pullNewRows(context: SyncContext): Promise<void> {
-    return pullPages(context, table, async (query) => {
-      const page = await pullPage(context, query);
-      await context.runTransaction((transaction) =>
-        transaction.run(`${insertSql} SELECT ${jsonFieldList}, ?, 0 FROM json_each(?)`, [
-          context.userId,
-          JSON.stringify(page.rows),
-        ]),
-      );
-      return page;
-    });
+    return pullPages(
+      context,
+      table,
+      (query) => pullPage(context, query),
+      (page) =>
+        context.runTransaction((transaction) =>
+          transaction.run(`${insertSql} SELECT ${jsonFieldList}, ?, 0 FROM json_each(?)`, [
+            context.userId,
+            JSON.stringify(page.rows),
+          ]),
+        ),
+    );
   }
 
   return {

@@ -4,10 +4,10 @@ import {
   markCardsSent,
   selectCards,
   selectDirtyCards,
+  selectDirtyWordIds,
 } from '@/data/cards/card-table';
 import type { StoredCard } from '@/data/cards/types';
 import { getResponseData, type Schemas } from '@/lib/api/client';
-import type { SqlExecutor } from '@/lib/database';
 
 import { BATCH_SIZE, pullPages, uploadBatches } from '../paging';
 import type { SyncContext, SyncStep } from '../types';
@@ -18,13 +18,8 @@ function indexByWordId<Card extends { wordId: string }>(cards: Card[]): Map<stri
   return new Map(cards.map((card) => [card.wordId, card]));
 }
 
-async function selectLocalCards(transaction: SqlExecutor, userId: string, cards: ServerCard[]) {
-  const wordIds = cards.map((card) => card.wordId);
-  return indexByWordId(await selectCards(transaction, userId, wordIds));
-}
-
 /** Returns what the device keeps once the server has answered `sent` with `stored`. */
-function applyCorrection(local: StoredCard, sent: StoredCard, stored: ServerCard): StoredCard {
+function applyCorrection(local: StoredCard, sent: ServerCard, stored: ServerCard): StoredCard {
   if (!local.isDirty) return { ...local, ...stored, isDirty: false };
   // Edited during the upload. A merge restamps its winner, and the edit must stay the later one.
   const isRestamped = stored.reps === sent.reps && stored.dueAt === sent.dueAt;
@@ -38,15 +33,17 @@ function uploadCards(context: SyncContext): Promise<void> {
     context,
     (transaction) => selectDirtyCards(transaction, userId, BATCH_SIZE),
     async (sentCards) => {
-      const cards = sentCards.map(({ userId: _userId, isDirty: _isDirty, ...card }) => card);
       const receipt = await getResponseData(
-        api.PUT('/sync/cards', { body: { resetEpoch, cards } }),
+        api.PUT('/sync/cards', { body: { resetEpoch, cards: sentCards } }),
       );
       context.recordReceipt('cards', receipt);
       const storedCards = indexByWordId(receipt.cards);
       await context.writeCards(async (transaction) => {
         await markCardsSent(transaction, userId, sentCards);
-        const localCards = await selectLocalCards(transaction, userId, receipt.cards);
+        if (storedCards.size === 0) return [];
+        const localCards = indexByWordId(
+          await selectCards(transaction, userId, [...storedCards.keys()]),
+        );
         return sentCards.flatMap((sent) => {
           const [local, stored] = [localCards.get(sent.wordId), storedCards.get(sent.wordId)];
           return local && stored ? applyCorrection(local, sent, stored) : [];
@@ -58,17 +55,19 @@ function uploadCards(context: SyncContext): Promise<void> {
 
 function pullCards(context: SyncContext): Promise<void> {
   const { api, userId } = context;
-  return pullPages(context, 'cards', async (query) => {
-    const page = await getResponseData(api.GET('/sync/cards', { params: { query } }));
-    await context.writeCards(async (transaction) => {
-      const localCards = await selectLocalCards(transaction, userId, page.cards);
-      // A dirty card gets the server's copy in the answer to its upload, if that copy wins.
-      return page.cards
-        .filter((card) => !localCards.get(card.wordId)?.isDirty)
-        .map((card) => ({ ...card, userId, isDirty: false }));
-    });
-    return page;
-  });
+  return pullPages(
+    context,
+    'cards',
+    (query) => getResponseData(api.GET('/sync/cards', { params: { query } })),
+    (page) =>
+      context.writeCards(async (transaction) => {
+        const dirtyWordIds = await selectDirtyWordIds(transaction, userId);
+        // A dirty card gets the server's copy in the answer to its upload, if that copy wins.
+        return page.cards
+          .filter((card) => !dirtyWordIds.has(card.wordId))
+          .map((card) => ({ ...card, userId, isDirty: false }));
+      }),
+  );
 }
 
 export const cardStep: SyncStep = {
