@@ -4,6 +4,8 @@ import {
   HSK2_LEVELS,
   HSK3_LEVELS,
   PARTS_OF_SPEECH,
+  type WordAttributes,
+  type WordFile,
   type WordRecord,
 } from '@/data/dictionary/types';
 import { LANGUAGES } from '@/lib/i18n/languages';
@@ -79,19 +81,36 @@ export function readWords(source: ContentSource): WordRow[] {
   return words.sort((first, second) => getLevelRank(first) - getLevelRank(second));
 }
 
-export function buildWordFiles(words: WordRow[]): ContentFiles {
+function buildWordFile(words: WordRow[]): WordFile {
+  const attributes: WordAttributes[] = [];
+  const indexesByJson = new Map<string, number>();
+
+  function getAttributesIndex(word: WordRow): number {
+    const item: WordAttributes = [
+      word.hsk2_level,
+      word.hsk3_level,
+      word.part_of_speech,
+      word.classifier_word_ids,
+    ];
+    const json = JSON.stringify(item);
+    const index = indexesByJson.get(json) ?? attributes.push(item) - 1;
+    indexesByJson.set(json, index);
+    return index;
+  }
+
   const records = words.map((word): WordRecord => [
     word.word_id,
     word.simplified,
     word.traditional,
     word.pinyin,
     word.pinyin_numbered.split(' '),
-    word.hsk2_level,
-    word.hsk3_level,
-    word.part_of_speech,
-    word.classifier_word_ids,
+    getAttributesIndex(word),
   ]);
-  const files: ContentFiles = { words: records };
+  return { attributes, records };
+}
+
+export function buildWordFiles(words: WordRow[]): ContentFiles {
+  const files: ContentFiles = { words: buildWordFile(words) };
   for (const language of LANGUAGES) {
     files[`meanings-${language}`] = words.map((word) => word[`meaning_${language}`]);
   }

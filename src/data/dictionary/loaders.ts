@@ -1,6 +1,14 @@
 import type { Language } from '@/lib/i18n/languages';
 
-import type { Dictionary, Example, ExampleRecord, Word, WordRecord } from './types';
+import type {
+  Dictionary,
+  Example,
+  ExampleRecord,
+  Word,
+  WordAttributes,
+  WordFile,
+  WordRecord,
+} from './types';
 
 export type ReadContent = (name: string) => Promise<string>;
 
@@ -12,17 +20,17 @@ export async function loadContent<Content>(
   return JSON.parse(await readContent(name)) as Content;
 }
 
-function createWord(record: WordRecord, meaning: string): Word {
+function createWord(record: WordRecord, attributes: WordAttributes, meaning: string): Word {
   return {
     id: record[0],
     simplified: record[1],
     traditional: record[2],
     pinyin: record[3],
     syllables: record[4],
-    hsk2Level: record[5],
-    hsk3Level: record[6],
-    partsOfSpeech: record[7],
-    classifierWordIds: record[8],
+    hsk2Level: attributes[0],
+    hsk3Level: attributes[1],
+    partsOfSpeech: attributes[2],
+    classifierWordIds: attributes[3],
     meaning,
   };
 }
@@ -31,11 +39,13 @@ export async function loadDictionary(
   readContent: ReadContent,
   language: Language,
 ): Promise<Dictionary> {
-  const [records, meanings] = await Promise.all([
-    loadContent<WordRecord[]>(readContent, 'words'),
+  const [{ attributes, records }, meanings] = await Promise.all([
+    loadContent<WordFile>(readContent, 'words'),
     loadContent<string[]>(readContent, `meanings-${language}`),
   ]);
-  const words = records.map((record, index) => createWord(record, meanings[index] ?? ''));
+  const words = records.map((record, index) =>
+    createWord(record, attributes[record[5]] as WordAttributes, meanings[index] ?? ''),
+  );
   return { words, wordsById: new Map(words.map((word) => [word.id, word])) };
 }
 

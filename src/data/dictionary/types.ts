@@ -34,8 +34,8 @@ export interface Word {
   syllables: string[];
   hsk2Level: Hsk2Level | null;
   hsk3Level: Hsk3Level | null;
-  partsOfSpeech: PartOfSpeech[];
-  classifierWordIds: string[];
+  partsOfSpeech: readonly PartOfSpeech[];
+  classifierWordIds: readonly string[];
   /** In the meaning language. Senses are separated by `; `. */
   meaning: string;
 }
@@ -76,18 +76,27 @@ export interface Catalog {
   scenarios: Scenario[];
 }
 
-/** A row of the `words` content file. Tuples keep the file small and quick to parse. */
+export type WordAttributes = [
+  hsk2Level: Hsk2Level | null,
+  hsk3Level: Hsk3Level | null,
+  partsOfSpeech: PartOfSpeech[],
+  classifierWordIds: string[],
+];
+
 export type WordRecord = [
   id: string,
   simplified: string,
   traditional: string,
   pinyin: string,
   syllables: string[],
-  hsk2Level: Hsk2Level | null,
-  hsk3Level: Hsk3Level | null,
-  partsOfSpeech: PartOfSpeech[],
-  classifierWordIds: string[],
+  attributesIndex: number,
 ];
+
+/** The `words` content file. Tuples and shared attributes keep it small and quick to parse. */
+export interface WordFile {
+  attributes: WordAttributes[];
+  records: WordRecord[];
+}
 
 /** A row of the `examples` content file. */
 export type ExampleRecord = Omit<Example, 'translation'>;
