@@ -1,6 +1,7 @@
 import gc
 
 import numpy as np
+from django.core.files.storage import storages
 from django.urls import resolve
 
 from lexicon import load_lexicon
@@ -12,9 +13,10 @@ from tutor.providers import get_language_model, get_speech_recognizer, get_speec
 
 def warm_up_process() -> None:
     """Loads at start-up what the first turn would otherwise wait for."""
-    resolve("/health")
     load_lexicon()
+    resolve("/health")
     decode_clip(build_tone_clip()).contains_speech()
+    storages["default"]
     get_speech_recognizer()
     get_language_model()
     get_speech_synthesizer()

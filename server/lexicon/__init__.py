@@ -5,6 +5,7 @@ from lexicon.characters import find_homophone
 from lexicon.grammar import GrammarPattern
 from lexicon.level import LevelEstimate, estimate_level
 from lexicon.normalization import contains_mandarin, extract_han_characters, normalize_text
+from lexicon.phrases import load_phrases
 from lexicon.sandhi import apply_third_tone_sandhi, apply_tone_sandhi
 from lexicon.tokens import Token, format_pinyin
 from lexicon.tsv import read_tsv_rows
@@ -35,4 +36,5 @@ __all__ = [
 
 def load_lexicon() -> None:
     """Load every dictionary now, so that the first request does not wait for them."""
-    estimate_level("老李，欢迎你来北京学习汉语。")
+    load_phrases()
+    estimate_level("老李，欢迎你来北京学习汉语，尝尝烤鸭和豆汁。")

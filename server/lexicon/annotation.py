@@ -3,12 +3,10 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
 
-from pypinyin import Style, lazy_pinyin
-from pypinyin.constants import PHRASES_DICT
-
 from lexicon.characters import get_default_reading
 from lexicon.neutral_tones import apply_neutral_tones
 from lexicon.normalization import contains_mandarin, normalize_text
+from lexicon.phrases import get_phrase_syllables, is_phrase
 from lexicon.pinyin import ERHUA_SYLLABLE, NEUTRAL_TONE, replace_tone
 from lexicon.reading_rules import ReadingContext, find_compound_reading, find_reading_rule
 from lexicon.sandhi import apply_yi_bu_sandhi
@@ -77,8 +75,8 @@ def _find_full_form(text: str, syllables: tuple[str, ...]) -> str | None:
 
 
 def _get_unlisted_reading(text: str) -> tuple[str, ...]:
-    if text in PHRASES_DICT:
-        syllables = lazy_pinyin(text, Style.TONE3, neutral_tone_with_five=True)
+    if is_phrase(text):
+        syllables = get_phrase_syllables(text)
     else:
         syllables = [reading for reading in map(get_default_reading, text) if reading]
     if len(syllables) != len(text):

@@ -10,10 +10,10 @@ from dataclasses import dataclass
 from functools import cache, lru_cache
 
 import rjieba
-from pypinyin.constants import PHRASES_DICT
 
 from lexicon.characters import has_several_readings
 from lexicon.normalization import HAN_CHARACTER_CLASS, contains_mandarin
+from lexicon.phrases import is_phrase
 from lexicon.reading_rules import get_reading_rules
 from lexicon.words import ADVANCED_LEVEL, find_words, get_words_by_spelling
 
@@ -100,7 +100,7 @@ def _split_free_combination(text: str) -> tuple[str, ...]:
 def _needs_reading_rules(text: str, pieces: tuple[str, ...]) -> bool:
     """Whether no dictionary reads the whole, so that its pieces must be read in their context."""
     return (
-        text not in PHRASES_DICT
+        not is_phrase(text)
         and all(map(_is_known, pieces))
         and any(has_several_readings(piece) for piece in pieces if len(piece) == 1)
     )
@@ -111,7 +111,7 @@ def _is_free_combination(text: str, pieces: tuple[str, ...]) -> bool:
     first, second = map(get_parts_of_speech, pieces[:2])
     if pieces[-1] == "儿" or any(_is_basic_compound(piece) for piece in pieces):
         return True
-    if IDIOM in whole and text in PHRASES_DICT:
+    if IDIOM in whole and is_phrase(text):
         return False
     if _LEADING_FUNCTION_WORD.match(text):
         return True
