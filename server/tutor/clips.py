@@ -114,7 +114,10 @@ def _get_file_extension(container: InputContainer) -> str:
 
 
 def _decode_samples(container: InputContainer, sample_rate: int = SAMPLE_RATE) -> NDArray[np.int16]:
-    resampler = av.AudioResampler(format="s16", layout="mono", rate=sample_rate)
+    # Output frames of one second: each frame has a fixed cost in Python.
+    resampler = av.AudioResampler(
+        format="s16", layout="mono", rate=sample_rate, frame_size=sample_rate
+    )
     frames: list[av.AudioFrame] = []
     duration_seconds = 0.0
     for frame in container.decode(audio=0):

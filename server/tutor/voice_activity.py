@@ -5,6 +5,7 @@ frames. Hiss and clicks are not periodic, and hum does not change in loudness.
 """
 
 import math
+from functools import cache
 
 import numpy as np
 from numpy.lib.stride_tricks import sliding_window_view
@@ -15,7 +16,7 @@ _HOP_SECONDS = 0.02
 _MIN_CLIP_SECONDS = 0.25
 _SPEECH_BAND_HZ = (150, 3000)
 _PITCH_RANGE_HZ = (70, 500)
-_BLOCK_FRAME_COUNT = 75
+_BLOCK_FRAME_COUNT = 25
 _NOISE_FLOOR_FRAME_COUNT = 150
 _NOISE_FLOOR_PERCENTILE = 5
 # A microphone that is starting up delivers zeros, which are not the room's noise floor.
@@ -45,7 +46,7 @@ def detect_speech(samples: NDArray[np.int16], sample_rate: int) -> bool:
 def _calculate_level_threshold(frames: NDArray[np.int16], sample_rate: int) -> float:
     """Return the level in dBFS that speech must exceed, from evenly spaced frames."""
     sampled_frames = frames[:: math.ceil(len(frames) / _NOISE_FLOOR_FRAME_COUNT)]
-    levels = _get_levels_dbfs(_calculate_autocorrelation(sampled_frames, sample_rate))
+    levels = _calculate_levels_dbfs(_calculate_spectrum(sampled_frames, sample_rate))
     audible_levels = levels[levels > _DIGITAL_SILENCE_DBFS]
     if not audible_levels.size:
         return _MIN_LEVEL_DBFS
@@ -54,28 +55,42 @@ def _calculate_level_threshold(frames: NDArray[np.int16], sample_rate: int) -> f
 
 
 def _has_voiced_run(frames: NDArray[np.int16], sample_rate: int, threshold_dbfs: float) -> bool:
-    autocorrelation = _calculate_autocorrelation(frames, sample_rate)
+    spectrum = _calculate_spectrum(frames, sample_rate)
+    autocorrelation = _calculate_autocorrelation(spectrum)
     max_lag, min_lag = (sample_rate // pitch for pitch in _PITCH_RANGE_HZ)
     pitch_peaks = autocorrelation[:, min_lag:max_lag].max(axis=1)
     is_periodic = pitch_peaks > _MIN_PERIODICITY * autocorrelation[:, 0]
-    is_voiced = is_periodic & (_get_levels_dbfs(autocorrelation) > threshold_dbfs)
+    is_voiced = is_periodic & (_calculate_levels_dbfs(spectrum) > threshold_dbfs)
     return bool(sliding_window_view(is_voiced, _MIN_VOICED_FRAME_COUNT).all(axis=1).any())
 
 
-def _get_levels_dbfs(autocorrelation: NDArray[np.float32]) -> NDArray[np.float32]:
-    return 10 * np.log10(autocorrelation[:, 0] + np.finfo(np.float32).tiny)
+def _calculate_levels_dbfs(spectrum: NDArray[np.float64]) -> NDArray[np.float64]:
+    """Return each frame's mean power, by Parseval's theorem."""
+    frame_length = spectrum.shape[1] - 1
+    power = spectrum.sum(axis=1) / frame_length / _get_window_autocorrelation(frame_length)[0]
+    return 10 * np.log10(power + np.finfo(np.float64).tiny)
 
 
-def _calculate_autocorrelation(frames: NDArray[np.int16], sample_rate: int) -> NDArray[np.float32]:
-    """Return each frame's autocorrelation within the speech band; lag 0 is its mean power."""
+def _calculate_spectrum(frames: NDArray[np.int16], sample_rate: int) -> NDArray[np.float64]:
+    """Return each frame's power spectrum, zero outside the speech band."""
     frame_length = frames.shape[1]
-    window = np.hanning(frame_length).astype(np.float32)
     fft_length = 2 * frame_length
-    spectrum = np.abs(np.fft.rfft(frames * window / np.iinfo(np.int16).max, fft_length)) ** 2
+    window = np.hanning(frame_length) / np.iinfo(np.int16).max
+    spectrum = np.abs(np.fft.rfft(frames * window, fft_length)) ** 2
     frequencies = np.fft.rfftfreq(fft_length, 1 / sample_rate)
     spectrum[:, (frequencies < _SPEECH_BAND_HZ[0]) | (frequencies > _SPEECH_BAND_HZ[1])] = 0
-    lag_count = frame_length // 2
-    # Dividing by the window's autocorrelation removes its decay (Boersma 1993).
-    window_autocorrelation = np.correlate(window, window, "full")[frame_length - 1 :][:lag_count]
-    autocorrelation = np.fft.irfft(spectrum)[:, :lag_count] / window_autocorrelation
-    return np.asarray(autocorrelation, dtype=np.float32)
+    return spectrum
+
+
+def _calculate_autocorrelation(spectrum: NDArray[np.float64]) -> NDArray[np.float64]:
+    """Dividing by the window's autocorrelation removes its decay (Boersma 1993)."""
+    window_autocorrelation = _get_window_autocorrelation(spectrum.shape[1] - 1)
+    autocorrelation = np.fft.irfft(spectrum)[:, : len(window_autocorrelation)]
+    return autocorrelation / window_autocorrelation
+
+
+@cache
+def _get_window_autocorrelation(frame_length: int) -> NDArray[np.float64]:
+    """Return the lags up to half of `frame_length`."""
+    window = np.hanning(frame_length)
+    return np.correlate(window, window, "full")[frame_length - 1 :][: frame_length // 2]

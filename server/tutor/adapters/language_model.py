@@ -1,9 +1,11 @@
 """Replies and assessments through `POST /chat/completions`."""
 
 from decimal import Decimal
+from functools import cache
 from typing import Any
 
 from django.conf import settings
+from pydantic import BaseModel
 
 from lexicon import contains_mandarin, normalize_text
 from tutor.adapters.cleaning import clean_text, parse_reply, remove_reasoning
@@ -68,11 +70,16 @@ class HttpLanguageModel:
         return _create_reply_aids(context, output)
 
     def _request_json(self, messages: list[Message], name: str, schema: type[SchemaT]) -> SchemaT:
-        json_schema = {"name": name, "strict": True, "schema": schema.model_json_schema()}
+        json_schema = {"name": name, "strict": True, "schema": _get_json_schema(schema)}
         response_format = {"type": "json_schema", "json_schema": json_schema}
         options = {**_JSON_OPTIONS, "response_format": response_format}
         content = _request_completion(self._assessment_server, messages, options)
         return parse_json(schema, content, TutorStage.ASSESSMENT)
+
+
+@cache
+def _get_json_schema(schema: type[BaseModel]) -> dict[str, Any]:
+    return schema.model_json_schema()
 
 
 def _request_completion(

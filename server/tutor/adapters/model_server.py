@@ -10,6 +10,11 @@ from pydantic import BaseModel, ValidationError
 from tutor.errors import MalformedResponseError, TutorStage, TutorUnavailableError
 
 MAX_RESPONSE_BYTES = 8 * 1024 * 1024
+# A turn never waits for a free connection. Idle ones expire before the 5 s after which uvicorn and
+# llama-server close theirs, so that no request is sent on a closing connection.
+CONNECTION_LIMITS = httpx.Limits(
+    max_connections=None, max_keepalive_connections=20, keepalive_expiry=4
+)
 
 SERVER_ROLES = {
     TutorStage.RECOGNITION: "RECOGNITION",
@@ -27,7 +32,7 @@ class ModelServer:
     def __init__(self, stage: TutorStage) -> None:
         self.stage = stage
         self._role = SERVER_ROLES[stage]
-        self._client = httpx.Client()
+        self._client = httpx.Client(limits=CONNECTION_LIMITS)
 
     @property
     def model(self) -> str:
