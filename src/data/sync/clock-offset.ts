@@ -20,6 +20,15 @@ function readOffset(executor: SqlExecutor): Promise<number | null> {
   return readOwnerValue<number>(executor, DEVICE_OWNER_ID, OFFSET_NAME);
 }
 
+/** Returns the device's time at zero of the monotonic clock. Setting the device's clock moves it. */
+export function getClockOrigin(clock: StampClock): number {
+  return clock.getDeviceTime() - performance.now();
+}
+
+export function hasClockChanged(clock: StampClock, previousOrigin: number): boolean {
+  return Math.abs(getClockOrigin(clock) - previousOrigin) > OFFSET_TOLERANCE_MS;
+}
+
 export async function restoreClockOffset(executor: SqlExecutor, clock: StampClock): Promise<void> {
   clock.setServerOffset((await readOffset(executor)) ?? 0);
 }

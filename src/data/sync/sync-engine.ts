@@ -9,7 +9,7 @@ import type { Database } from '@/lib/database';
 
 import { deleteMarkedAccounts, requestDeletion } from './account-deletion';
 import { adoptResetEpoch, claimGuestRows, deleteProgress } from './owner-rows';
-import { fetchSyncState, runSync, type RunOptions } from './sync-run';
+import { fetchSyncState, runSync, type RunOptions, type SyncCheckpoint } from './sync-run';
 
 export interface SyncState {
   isSyncing: boolean;
@@ -58,6 +58,8 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   let pauseCount = 0;
   /** Rises at each pause and change of owner, which ends the run that began before it. */
   let generation = 0;
+  /** Null unless the last operation was a complete sync of the current account. */
+  let checkpoint: SyncCheckpoint | null = null;
   let queueTail: Promise<unknown> = Promise.resolve();
 
   const getUserId = (): string | null => session.store.getState().userId;
@@ -86,14 +88,20 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     const userId = getUserId();
     if (userId === null || pauseCount > 0) return;
     const runOptions = createRunOptions(userId);
+    const previousCheckpoint = checkpoint;
+    checkpoint = null;
     store.setState({ isSyncing: true });
     try {
-      await runSync(runOptions).catch((error: unknown) => {
-        // Another device reset the account mid-run. The second run adopts the new epoch.
-        if (hasErrorCode(error, 'progress_reset')) return runSync(runOptions);
-        throw error;
-      });
+      const nextCheckpoint = await runSync(runOptions, previousCheckpoint).catch(
+        (error: unknown) => {
+          // Another device reset the account. The second run adopts the new epoch.
+          if (hasErrorCode(error, 'progress_reset')) return runSync(runOptions, null);
+          throw error;
+        },
+      );
       store.setState({ error: null });
+      runOptions.assertActive();
+      checkpoint = nextCheckpoint;
     } catch (error) {
       if (error instanceof SyncInterruptedError || getUserId() !== userId) return;
       store.setState({ error });
@@ -104,6 +112,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   }
 
   async function resetAccount(userId: string): Promise<void> {
+    checkpoint = null;
     const runOptions = createRunOptions(userId);
     const body = { resetEpoch: (await fetchSyncState(runOptions)).resetEpoch };
     const { resetEpoch } = await getResponseData(runOptions.api.POST('/sync/reset', { body }));
@@ -119,6 +128,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     async activateOwner() {
       const userId = getUserId();
       generation += 1;
+      checkpoint = null;
       store.setState({ error: null });
       // The database runs these in order, and nothing can be written between them.
       await Promise.all([
@@ -142,6 +152,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       const userId = getUserId();
       return enqueue(async () => {
         if (userId === null) throw new ApiError('not_authenticated');
+        checkpoint = null;
         await requestDeletion(database, createAccountApi(userId), userId);
         if (getUserId() === userId) await session.signOut();
       });

@@ -3,7 +3,7 @@ import { getResponseData, type ApiClient, type Schemas } from '@/lib/api/client'
 import { readOwnerValue, writeOwnerValue, type Database, type SqlExecutor } from '@/lib/database';
 
 import { clearDeletionMarker } from './account-deletion';
-import { calibrateClock } from './clock-offset';
+import { calibrateClock, getClockOrigin, hasClockChanged } from './clock-offset';
 import { adoptResetEpoch } from './owner-rows';
 import { advanceCursors, readCursors } from './paging';
 import { SYNC_STEPS, SYNCED_TABLES } from './steps';
@@ -19,6 +19,15 @@ export interface RunOptions {
   /** Throws once the run must stop. It is called at the start of each transaction. */
   assertActive: () => void;
   reportError: (error: unknown) => void;
+}
+
+/** What a complete sync established. The next one starts from it instead of `GET /sync/state`. */
+export interface SyncCheckpoint {
+  resetEpoch: number;
+  /** The device holds every row up to this revision. */
+  revision: number;
+  /** The result of `getClockOrigin` when the clock was calibrated. */
+  clockOrigin: number;
 }
 
 function guardWork<Result>(
@@ -52,11 +61,13 @@ export async function fetchSyncState(options: RunOptions): Promise<Schemas['Sync
   return state;
 }
 
-export async function runSync(options: RunOptions): Promise<void> {
-  const { userId, api, database, cards, assertActive, reportError } = options;
-  const { resetEpoch, revision } = await fetchSyncState(options);
-  // It follows this run's uploads for as long as no other device writes, so they are never pulled.
-  let knownRevision = revision;
+/** Runs each step. `isConfirmed` is true if the last receipt shows no write that the device lacks. */
+async function runSteps(
+  { userId, api, database, cards, assertActive, reportError }: RunOptions,
+  { resetEpoch, revision }: Pick<SyncCheckpoint, 'resetEpoch' | 'revision'>,
+): Promise<{ revision: number; isConfirmed: boolean }> {
+  // The revision follows the uploads for as long as no other device writes, so none is pulled.
+  const result = { revision, isConfirmed: false };
   const context: SyncContext = {
     userId,
     api,
@@ -68,16 +79,47 @@ export async function runSync(options: RunOptions): Promise<void> {
       await cards.writeCards(userId, guardWork(assertActive, work));
     },
     recordReceipt(table, receipt) {
-      if (receipt.previousRevision === knownRevision) knownRevision = receipt.revision;
+      result.isConfirmed = receipt.previousRevision === result.revision;
+      if (result.isConfirmed) result.revision = receipt.revision;
       if (receipt.rejections.length === 0) return;
       reportError(new Error(`server rejected ${table}: ${JSON.stringify(receipt.rejections[0])}`));
     },
   };
   for (const step of SYNC_STEPS) await step.run(context);
-  await context.runTransaction(async (transaction) => {
-    await advanceCursors(transaction, userId, SYNCED_TABLES, knownRevision);
-    await writeOwnerValue(transaction, userId, SYNCED_AT_NAME, cards.clock.getDeviceTime());
-  });
+  await context.runTransaction((transaction) =>
+    advanceCursors(transaction, userId, SYNCED_TABLES, result.revision),
+  );
+  return result;
+}
+
+async function exchangeRows(
+  options: RunOptions,
+  checkpoint: SyncCheckpoint | null,
+): Promise<SyncCheckpoint> {
+  const { clock } = options.cards;
+  if (checkpoint && !hasClockChanged(clock, checkpoint.clockOrigin)) {
+    const { revision, isConfirmed } = await runSteps(options, checkpoint);
+    if (isConfirmed) return { ...checkpoint, revision };
+  }
+  const clockOrigin = getClockOrigin(clock);
+  const state = await fetchSyncState(options);
+  const { revision } = await runSteps(options, state);
+  return { resetEpoch: state.resetEpoch, revision, clockOrigin };
+}
+
+/** Syncs once, from the previous sync's `checkpoint` if there is one, and returns the next. */
+export async function runSync(
+  options: RunOptions,
+  checkpoint: SyncCheckpoint | null,
+): Promise<SyncCheckpoint> {
+  const { userId, database, cards, assertActive } = options;
+  const nextCheckpoint = await exchangeRows(options, checkpoint);
+  await database.runTransaction(
+    guardWork(assertActive, (transaction) =>
+      writeOwnerValue(transaction, userId, SYNCED_AT_NAME, cards.clock.getDeviceTime()),
+    ),
+  );
+  return nextCheckpoint;
 }
 
 export interface SyncSummary {

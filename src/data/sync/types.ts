@@ -10,7 +10,7 @@ export interface SyncContext {
   userId: string;
   /** Send this with every request. */
   resetEpoch: number;
-  /** The account's revision when this sync began. */
+  /** The account's revision as known when this sync began. */
   revision: number;
   /** The device's cursors when this sync began. */
   cursors: Cursors;
