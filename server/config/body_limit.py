@@ -1,5 +1,6 @@
 """Refuses oversized request bodies before Django buffers them."""
 
+import logging
 import re
 
 from asgiref.typing import (
@@ -12,6 +13,8 @@ from asgiref.typing import (
 from django.conf import settings
 
 from config.errors import ErrorCode, build_error_response
+
+logger = logging.getLogger(__name__)
 
 
 class BodyTooLargeError(Exception):
@@ -56,6 +59,7 @@ def get_body_limit(path: str) -> int:
 
 async def send_refusal(send: ASGISendCallable, max_bytes: int) -> None:
     message = f"request body must be at most {max_bytes} bytes"
+    logger.warning("request refused with 413: %s", message)
     response = build_error_response(ErrorCode.BODY_TOO_LARGE, message, status=413)
     headers = [(b"content-type", b"application/json")]
     await send(

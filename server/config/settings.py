@@ -1,7 +1,10 @@
-"""Production settings. Secrets and addresses have no defaults; see .env.example."""
+"""Production settings. Secrets and addresses have no defaults; see docs/deployment.md."""
 
+import logging
 from datetime import timedelta
 from typing import Any
+
+from celery.schedules import crontab
 
 from config.environment import REPOSITORY_DIRECTORY, env
 
@@ -89,6 +92,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 2,
     "max_size": env.int("DATABASE_POOL_SIZE", default=16),
     "timeout": 10,
+    # Bounds the exponential backoff, which otherwise prolongs an outage by up to its own length.
+    "reconnect_timeout": 3,
 }
 REDIS_URL = env.str("REDIS_URL")
 CACHES: dict[str, dict[str, Any]] = {
@@ -110,7 +115,7 @@ CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
 }
 STORAGES: dict[str, dict[str, Any]] = {
     "default": {
-        "BACKEND": "storages.backends.s3.S3Storage",
+        "BACKEND": "media_files.s3_storage.SmallFileS3Storage",
         "OPTIONS": {
             "endpoint_url": env.str("STORAGE_ENDPOINT_URL"),
             "bucket_name": env.str("STORAGE_BUCKET"),
@@ -142,15 +147,17 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+CELERY_WORKER_CANCEL_LONG_RUNNING_TASKS_ON_CONNECTION_LOSS = True
+# Fixed times, because an interval restarts whenever a release replaces beat's state file.
 CELERY_BEAT_SCHEDULE = {
-    task: {"task": task, "schedule": interval, "options": {"expires": interval.total_seconds()}}
-    for task, interval in {
-        "account_deletion.tasks.purge_deleted_accounts": timedelta(days=1),
-        "accounts.tasks.delete_expired_credentials": timedelta(hours=1),
-        "billing.tasks.delete_old_notifications": timedelta(days=1),
-        "talks.tasks.close_dropped_talks": timedelta(seconds=10),
-        "talks.tasks.purge_deleted_talks": timedelta(hours=1),
-    }.items()
+    task: {"task": task, "schedule": schedule, "options": {"expires": expiry_seconds}}
+    for task, schedule, expiry_seconds in [
+        ("account_deletion.tasks.purge_deleted_accounts", crontab(minute=0, hour=20), 86_400),
+        ("accounts.tasks.delete_expired_credentials", crontab(minute=10), 3600),
+        ("billing.tasks.delete_old_notifications", crontab(minute=20, hour=20), 86_400),
+        ("talks.tasks.close_dropped_talks", timedelta(seconds=10), 10),
+        ("talks.tasks.purge_deleted_talks", crontab(minute=30), 3600),
+    ]
 }
 
 # Mail.
@@ -193,13 +200,11 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
         "BillingPeriod": "billing.models.BillingPeriod",
-        "CardState": "progress.models.cards.CardState",
         "EndReason": "talks.models.EndReason",
         "ErrorCode": "config.errors.ErrorCode",
         "Language": "accounts.models.Language",
         "QuizDirection": "progress.serializers.attempts.QUIZ_DIRECTIONS",
         "ReportReason": "talks.models.ReportReason",
-        "ReviewMode": "progress.models.cards.ReviewMode",
         "TalkStatus": "talks.models.TalkStatus",
         "Tier": "billing.models.Tier",
         "ToneOutcome": "pronunciation.assessment.ToneOutcome",
@@ -247,6 +252,7 @@ TUTOR_SERVERS: dict[str, dict[str, Any]] = {
 TUTOR_SYNTHESIS_VOICE = env.str("TUTOR_SYNTHESIS_VOICE", default="")
 TUTOR_LANGUAGE_MODEL_OPTIONS = env.json("TUTOR_LANGUAGE_MODEL_OPTIONS", default={})
 
+logging.captureWarnings(True)
 LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
@@ -258,6 +264,7 @@ LOGGING: dict[str, Any] = {
         "django": {"handlers": [], "level": "ERROR"},
         "django.request": {"filters": ["remove_path"]},
         "httpx": {"level": "WARNING"},
+        "uvicorn": {"handlers": [], "propagate": True},
         # These log whole URLs, which hold audio signatures and socket tickets.
         "uvicorn.access": {"handlers": [], "level": "WARNING"},
         "uvicorn.error": {"level": "WARNING"},
