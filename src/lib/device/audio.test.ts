@@ -45,7 +45,9 @@ describe('the recorder', () => {
     };
     if (hasError) nativeRecorder.stop.mockRejectedValue(new Error('stop failed'));
     jest.mocked(useAudioRecorder).mockReturnValue(nativeRecorder);
-    const { result } = renderHook(() => useExpoRecorder(async (uri) => ({ uri })));
+    const { result } = renderHook(() =>
+      useExpoRecorder(async (uri) => ({ uri, release: jest.fn() })),
+    );
     return { recorder: result.current, nativeRecorder };
   }
 
@@ -75,6 +77,18 @@ describe('the recorder', () => {
     await expect(recorder.stop()).rejects.toThrow();
 
     expect(getAudioMode().allowsRecording).toBe(false);
+  });
+
+  test('rejects a clip whose stop was reported as failed', async () => {
+    const { recorder, nativeRecorder } = createRecorder();
+    const [, sendStatus] = jest.mocked(useAudioRecorder).mock.lastCall;
+    nativeRecorder.stop.mockImplementationOnce(async () => sendStatus({ hasError: true }));
+    await recorder.start();
+
+    await expect(recorder.stop()).rejects.toThrow('hasError');
+
+    await recorder.start();
+    await expect(recorder.stop()).resolves.toMatchObject({ uri: 'file:///clip.m4a' });
   });
 
   test('resets a prepared recorder that fails to start', async () => {

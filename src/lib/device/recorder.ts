@@ -6,7 +6,7 @@ import {
   type AudioRecorder,
   type RecordingOptions,
 } from 'expo-audio';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 
 import type { MicrophonePermission, RecordedClip, Recorder } from '@/lib/services';
 
@@ -40,7 +40,11 @@ async function stopRecorder(recorder: AudioRecorder): Promise<void> {
 
 /** Records with expo-audio. `openClip` turns the finished recording's URI into an upload. */
 export function useExpoRecorder(openClip: (uri: string) => Promise<RecordedClip>): Recorder {
-  const recorder = useAudioRecorder(RECORDING_OPTIONS);
+  const hasErrorRef = useRef(false);
+  // On Android a failed `stop` resolves, and is reported only by this status event.
+  const recorder = useAudioRecorder(RECORDING_OPTIONS, (status) => {
+    hasErrorRef.current ||= status.hasError;
+  });
 
   return useMemo(
     () => ({
@@ -57,9 +61,13 @@ export function useExpoRecorder(openClip: (uri: string) => Promise<RecordedClip>
         }
       },
       async stop() {
+        hasErrorRef.current = false;
         await stopRecorder(recorder);
         if (!recorder.uri) throw new Error('recorder.uri is null after stop()');
-        return openClip(recorder.uri);
+        const clip = await openClip(recorder.uri);
+        if (!hasErrorRef.current) return clip;
+        clip.release();
+        throw new Error('the recorder reported hasError while stopping');
       },
       getInputLevel() {
         const decibels = recorder.getStatus().metering ?? SILENCE_DECIBELS;
