@@ -291,6 +291,21 @@ describe('time and ending', () => {
     expect(screen.getByTestId('recap-screen')).toBeOnTheScreen();
   });
 
+  test('going back while the talk is ending refreshes the minutes', async () => {
+    const handlers = { [END_ROUTE]: () => new Promise(() => undefined) };
+    const { api } = await renderApp({ isSignedIn: true, handlers });
+    act(() => router.push(`/talks/${ACTIVE_TALK.id}`));
+    await advanceTime(10);
+    await press('end-talk');
+    await press('confirm');
+    const initialCount = countRequests(api, 'GET /me');
+
+    act(() => router.back());
+    await advanceTime(10);
+
+    expect(countRequests(api, 'GET /me')).toBe(initialCount + 1);
+  });
+
   test('going back asks first', async () => {
     const { api } = await renderApp({ isSignedIn: true });
     act(() => router.push(`/talks/${ACTIVE_TALK.id}`));

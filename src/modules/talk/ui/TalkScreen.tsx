@@ -44,6 +44,12 @@ export function TalkScreen() {
     if (isActive === false) refreshTalkResults();
   }, [isActive]);
 
+  // The learner can go back during the goodbye, before the talk is stored as ended.
+  const handleUnmount = useEffectEvent(() => {
+    if (isActive) refreshTalkResults();
+  });
+  useEffect(() => () => handleUnmount(), []);
+
   if (talk?.status === 'active') return <ActiveTalk talk={talk} onFinished={finishTalk} />;
   if (talk) return <Recap talk={talk} />;
   return (
