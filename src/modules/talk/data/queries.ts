@@ -4,8 +4,8 @@ import { useRef } from 'react';
 import { useAccountQueryKey, useAccountRefresh, useApi, useUserId } from '@/data/account';
 import { getResponseData } from '@/lib/api';
 
-import type { TalkDetail } from '../logic/types';
 import { useTalkApi } from './talk-api';
+import type { TalkDetail } from '../logic/types';
 
 const HISTORY_QUERY_NAME = 'talk-history';
 
