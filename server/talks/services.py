@@ -1,4 +1,4 @@
-"""A talk's lifecycle: start, heartbeat, end and deletion."""
+"""A talk's lifecycle: start, end and deletion."""
 
 import logging
 from collections.abc import Sequence
@@ -61,14 +61,6 @@ def start_talk(
     finally:
         if opening.pk is None:
             delete_recording(opening.reply_audio_key)
-
-
-def record_heartbeat(*, user_id: UUID, talk_id: UUID) -> Talk:
-    with lock_talk(user_id=user_id, talk_id=talk_id) as talk:
-        if talk.is_active:
-            talk.last_heartbeat_at = timezone.now()
-            talk.save(update_fields=["last_heartbeat_at"])
-        return talk
 
 
 def end_talk(*, user_id: UUID, talk_id: UUID) -> Talk:

@@ -22,6 +22,13 @@ def test_talk_is_charged_by_the_second_and_once(driver, clock):
     assert driver.get_remaining_allowance() == 3600 - 42
 
 
+def test_timely_heartbeat_is_one_query_after_authentication(driver, django_assert_num_queries):
+    driver.send_heartbeat()
+
+    with django_assert_num_queries(2):
+        driver.send_heartbeat()
+
+
 def test_heartbeat_returns_the_countdown(driver, clock):
     clock.shift(5)
 
@@ -214,6 +221,11 @@ class TestKilledProcess:
         result = driver.submit().json()
 
         assert (result["outcome"], result["talk"]["secondsUsed"]) == ("answered", 8)
+
+    def test_heartbeat_reports_the_refund_once_the_lease_expires(self, driver, clock):
+        clock.shift(16)
+
+        assert driver.send_heartbeat()["failedTurnCount"] == 1
 
     def test_abandoned_talk_is_closed_without_charging_the_turn(self, driver, clock):
         clock.shift(60)

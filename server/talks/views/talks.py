@@ -8,6 +8,7 @@ from rest_framework.views import APIView
 from accounts.authentication import get_request_user
 from config.views import validate_input
 from talks.clock import refresh_active_talk, refresh_talk
+from talks.heartbeats import record_heartbeat
 from talks.models import Talk
 from talks.selectors import list_finished_talks, list_spoken_word_ids, prefetch_turns
 from talks.serializers.inputs import TalkHistoryQuerySerializer, TalkStartSerializer
@@ -17,7 +18,7 @@ from talks.serializers.talks import (
     TalkHistorySerializer,
     TalkSerializer,
 )
-from talks.services import delete_talk, end_talk, record_heartbeat, start_talk
+from talks.services import delete_talk, end_talk, start_talk
 
 
 def build_detail_response(request: Request, talk: Talk, status: int = 200) -> Response:
