@@ -1,18 +1,18 @@
 import os
 
+import django
 from channels.routing import ProtocolTypeRouter
-from django.core.asgi import get_asgi_application
-
-from config.body_limit import BodyLimitMiddleware
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
-http_application = get_asgi_application()
+django.setup(set_prefix=False)
 
-from config.warm_up import warm_up_process  # noqa: E402 (needs the settings)
-from talks.routing import websocket_application  # noqa: E402 (needs the loaded apps)
-
-warm_up_process()
+# These imports need the loaded apps.
+from config.body_limit import BodyLimitMiddleware  # noqa: E402
+from config.http_handler import SynchronousChainHandler  # noqa: E402
+from config.warm_up import warm_up_process  # noqa: E402
+from talks.routing import websocket_application  # noqa: E402
 
 application = ProtocolTypeRouter(
-    {"http": BodyLimitMiddleware(http_application), "websocket": websocket_application}
+    {"http": BodyLimitMiddleware(SynchronousChainHandler()), "websocket": websocket_application}
 )
+warm_up_process()

@@ -44,7 +44,6 @@ MIDDLEWARE = [
     "django.contrib.auth.middleware.AuthenticationMiddleware",
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
-    # Last and synchronous: Django then runs the whole chain on the request's thread.
     "config.request_logging.RequestLoggingMiddleware",
 ]
 ROOT_URLCONF = "config.urls"

@@ -46,7 +46,10 @@ def detect_speech(samples: NDArray[np.int16], sample_rate: int) -> bool:
 def _calculate_level_threshold(frames: NDArray[np.int16], sample_rate: int) -> float:
     """Return the level in dBFS that speech must exceed, from evenly spaced frames."""
     sampled_frames = frames[:: math.ceil(len(frames) / _NOISE_FLOOR_FRAME_COUNT)]
-    levels = _calculate_levels_dbfs(_calculate_spectrum(sampled_frames, sample_rate))
+    blocks = np.array_split(sampled_frames, math.ceil(len(sampled_frames) / _BLOCK_FRAME_COUNT))
+    levels = np.concatenate(
+        [_calculate_levels_dbfs(_calculate_spectrum(block, sample_rate)) for block in blocks]
+    )
     audible_levels = levels[levels > _DIGITAL_SILENCE_DBFS]
     if not audible_levels.size:
         return _MIN_LEVEL_DBFS
