@@ -1,10 +1,16 @@
-/** Exports the iOS and Android bundles, and fails if either contains a file from dev/. */
+/** Exports the iOS and Android bundles, and fails on a file from dev/ or a size over budget. */
 import { readFileSync } from 'node:fs';
 
 import { exitWithMessage } from './lib/prerequisites';
-import { exportRelease, PLATFORMS } from './lib/release-export';
+import {
+  exportRelease,
+  measureExportSize,
+  PLATFORMS,
+  SIZE_BUDGETS_MB,
+  type ExportedFiles,
+} from './lib/release-export';
 
-for (const { bundlePath } of exportRelease(PLATFORMS)) {
+function checkSources({ bundlePath }: ExportedFiles): void {
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
     sources: string[];
   };
@@ -14,4 +20,19 @@ for (const { bundlePath } of exportRelease(PLATFORMS)) {
   const devSources = sources.filter((source) => /^\/(dev|tests)\//.test(source));
   if (devSources.length > 0) exitWithMessage(`${bundlePath} contains ${devSources.join(', ')}`);
 }
-console.log('The iOS and Android bundles contain no file from dev/.');
+
+function checkSize(files: ExportedFiles): void {
+  const sizesMb = measureExportSize(files);
+  for (const part of ['bundle', 'assets'] as const) {
+    if (sizesMb[part] > SIZE_BUDGETS_MB[part]) {
+      const limit = `must be at most ${SIZE_BUDGETS_MB[part]} MB, got ${sizesMb[part]}`;
+      exitWithMessage(`${files.bundlePath}: ${part} ${limit}`);
+    }
+  }
+}
+
+for (const files of exportRelease(PLATFORMS)) {
+  checkSources(files);
+  checkSize(files);
+}
+console.log('The iOS and Android bundles are within budget and contain no file from dev/.');

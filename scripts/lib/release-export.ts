@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { runExpo } from './expo';
@@ -33,4 +33,15 @@ export function exportRelease(platforms: readonly Platform[]): ExportedFiles[] {
       path.join(OUTPUT_DIRECTORY, asset.path),
     ),
   }));
+}
+
+export const SIZE_BUDGETS_MB = { bundle: 6.5, assets: 20 };
+
+/** Returns sizes in megabytes of 1,000,000 bytes. The content, fonts and strokes are assets. */
+export function measureExportSize({ bundlePath, assetPaths }: ExportedFiles) {
+  const getSizeMb = (filePath: string): number => statSync(filePath).size / 1e6;
+  return {
+    bundle: getSizeMb(bundlePath),
+    assets: [...new Set(assetPaths)].reduce((sum, assetPath) => sum + getSizeMb(assetPath), 0),
+  };
 }

@@ -147,6 +147,10 @@ test('recording and transcribing', async ({ app, capture }) => {
   await app.page.waitForTimeout(2500);
   await capture('talk-recording');
   await app.page.mouse.move(195, 400);
+  await app.page.mouse.up();
+
+  await app.pressMicrophone();
+  await app.page.mouse.move(195, 400);
   await capture('talk-cancelling');
   await app.page.mouse.up();
 
