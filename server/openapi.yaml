@@ -464,8 +464,10 @@ paths:
                 $ref: '#/components/schemas/Error'
     put:
       operationId: uploadCards
-      description: Stores each card that wins against the account's copy. Safe to
-        repeat.
+      description: |-
+        Stores each card that wins against the account's copy, and `logs`. Safe to repeat.
+
+        In `rejections`, the indexes of `logs` follow those of `cards`.
       tags:
       - sync
       requestBody:
@@ -1278,6 +1280,11 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/UploadedCard'
+          description: At most 2000 rows.
+        logs:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewLog'
           description: At most 2000 rows.
       required:
       - cards

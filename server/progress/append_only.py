@@ -4,7 +4,7 @@ from uuid import UUID
 from django.db import transaction
 
 from progress.models import SyncedRow
-from progress.sync import RevisionRange, lock_sync_state, write_rows
+from progress.sync import RevisionRange, lock_sync_state, save_revision, write_rows
 
 
 @transaction.atomic
@@ -13,4 +13,6 @@ def append_rows(
 ) -> RevisionRange:
     """Stores the rows that the unique constraint of `model` admits. A stored row never changes."""
     state = lock_sync_state(user_id=user_id, reset_epoch=reset_epoch)
-    return write_rows(model, state=state, rows=rows)
+    previous_revision = state.revision
+    write_rows(model, state=state, rows=rows)
+    return save_revision(state=state, previous_revision=previous_revision)

@@ -5,16 +5,16 @@ from django.db import transaction
 from django.db.models.expressions import RawSQL
 
 from progress.conflicts import clamp_stamp, resolve_edit, resolve_merge
-from progress.models import Card
-from progress.rows import CardRow, UploadedCardRow
-from progress.sync import RevisionRange, get_server_time, lock_sync_state, write_rows
+from progress.models import Card, ReviewLog
+from progress.rows import CardRow, ReviewLogRow, UploadedCardRow
+from progress.sync import RevisionRange, get_server_time, lock_sync_state, save_revision, write_rows
 
 
 @transaction.atomic
 def store_cards(
-    *, user_id: UUID, reset_epoch: int, rows: list[UploadedCardRow]
+    *, user_id: UUID, reset_epoch: int, rows: list[UploadedCardRow], logs: list[ReviewLogRow]
 ) -> tuple[RevisionRange, list[CardRow]]:
-    """Stores the winner of each row and the account's copy.
+    """Stores the winner of each row and the account's copy, and appends `logs`.
 
     Also returns the stored cards that differ from the row that was uploaded.
     """
@@ -38,9 +38,12 @@ def store_cards(
         if winner != uploaded:
             corrected_by_word_id[word_id] = winner
 
-    revisions = write_rows(
+    previous_revision = state.revision
+    write_rows(
         Card, state=state, rows=changed_by_word_id.values(), replace_by=["user_id", "word_id"]
     )
+    write_rows(ReviewLog, state=state, rows=logs)
+    revisions = save_revision(state=state, previous_revision=previous_revision)
     return revisions, [current_by_word_id[word_id][0] for word_id in corrected_by_word_id]
 
 

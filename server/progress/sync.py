@@ -53,16 +53,22 @@ def write_rows(
     state: SyncState,
     rows: Iterable[Mapping[str, Any]],
     replace_by: Sequence[str] = (),
-) -> RevisionRange:
-    """Passes `rows` to `insert_rows`, each with the next revision of the locked `state`."""
-    previous_revision = state.revision
+) -> None:
+    """Passes `rows` to `insert_rows`, each with the next revision of the locked `state`.
+
+    The caller ends its transaction with `save_revision`.
+    """
     user_id = str(state.user_id)
     revised_rows = [
         {**row, "user_id": user_id, "revision": revision}
-        for revision, row in enumerate(rows, start=previous_revision + 1)
+        for revision, row in enumerate(rows, start=state.revision + 1)
     ]
-    insert_rows(model, revised_rows, replace_by=replace_by)
+    if revised_rows:
+        insert_rows(model, revised_rows, replace_by=replace_by)
     state.revision += len(revised_rows)
+
+
+def save_revision(*, state: SyncState, previous_revision: int) -> RevisionRange:
     state.save(update_fields=["revision"])
     return RevisionRange(previous=previous_revision, current=state.revision)
 

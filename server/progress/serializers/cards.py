@@ -12,6 +12,7 @@ from progress.serializers.sync import (
 
 class CardUploadSerializer(ResetEpochSerializer):
     cards = BatchField(child=RowField(UploadedCardRow))
+    logs = BatchField(child=RowField(ReviewLogRow), required=False)
 
 
 class CardReceiptSerializer(BatchReceiptSerializer):

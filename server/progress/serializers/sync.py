@@ -24,8 +24,10 @@ class Batch:
 class BatchField(serializers.ListField):
     """Validates rows one by one into a `Batch`, so that a bad row does not fail the others."""
 
-    def __init__(self, *, child: serializers.Field) -> None:
-        super().__init__(child=child, help_text=f"At most {MAX_BATCH_SIZE} rows.")
+    def __init__(self, *, child: serializers.Field, required: bool = True) -> None:
+        super().__init__(
+            child=child, required=required, help_text=f"At most {MAX_BATCH_SIZE} rows."
+        )
 
     def run_child_validation(self, data: list[Any]) -> Any:
         if len(data) > MAX_BATCH_SIZE:

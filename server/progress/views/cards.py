@@ -13,7 +13,7 @@ from progress.serializers.cards import (
     LogPageSerializer,
     LogUploadSerializer,
 )
-from progress.serializers.sync import BatchReceiptSerializer, PageQuerySerializer
+from progress.serializers.sync import Batch, BatchReceiptSerializer, PageQuerySerializer
 from progress.views.sync import SyncView, append_batch, get_requested_page
 
 
@@ -29,14 +29,23 @@ class CardsView(SyncView):
         operation_id="uploadCards", request=CardUploadSerializer, responses=CardReceiptSerializer
     )
     def put(self, request: Request) -> Response:
-        """Stores each card that wins against the account's copy. Safe to repeat."""
+        """Stores each card that wins against the account's copy, and `logs`. Safe to repeat.
+
+        In `rejections`, the indexes of `logs` follow those of `cards`.
+        """
         fields = validate_input(CardUploadSerializer, request.data)
-        revisions, cards = store_cards(
+        cards, logs = fields["cards"], fields.get("logs", Batch(rows=[], rejections=[]))
+        revisions, stored_cards = store_cards(
             user_id=get_request_user(request).id,
             reset_epoch=fields["reset_epoch"],
-            rows=fields["cards"].rows,
+            rows=cards.rows,
+            logs=logs.rows,
         )
-        receipt = {"cards": cards, "rejections": fields["cards"].rejections, "revisions": revisions}
+        card_count = len(cards.rows) + len(cards.rejections)
+        rejections = cards.rejections + [
+            {**rejection, "index": card_count + rejection["index"]} for rejection in logs.rejections
+        ]
+        receipt = {"cards": stored_cards, "rejections": rejections, "revisions": revisions}
         return Response(CardReceiptSerializer(receipt).data)
 
 

@@ -157,10 +157,13 @@ describe('an account', () => {
     ['a row that another device wrote between its uploads', 1, ['?cursor=1&resetEpoch=0']],
   ])('after %s, pulls only what it lacks', async (_name, otherRowCount, expectedQueries) => {
     const revision = 2 + otherRowCount;
-    api.setHandlers({
-      'PUT /sync/cards': () => ({ cards: [], rejections: [], previousRevision: 0, revision: 1 }),
-      'POST /sync/logs': () => ({ rejections: [], previousRevision: revision - 1, revision }),
-    });
+    const respond = jest
+      .fn(async () => ({ cards: [], rejections: [], previousRevision: revision - 1, revision }))
+      .mockImplementationOnce(async () => {
+        await device.reviewWord('hao3');
+        return { cards: [], rejections: [], previousRevision: 0, revision: 1 };
+      });
+    api.setHandlers({ 'PUT /sync/cards': respond });
     await device.synchronize();
     api.setHandlers({
       'GET /sync/state': () => ({ resetEpoch: 0, revision, serverTime: Date.now() }),
@@ -182,14 +185,18 @@ describe('an account', () => {
     expect(await countPending()).toBe(2);
   });
 
-  test('sends no log once a pause begins mid-run', async () => {
-    interruptUpload(() => device.runtime.sync.pause());
+  test('sends no review made after a pause begins mid-run', async () => {
+    interruptUpload(() => {
+      device.runtime.sync.pause();
+      return device.reviewWord('hao3');
+    });
 
     await device.synchronize();
     await device.synchronize();
 
     expect(api.requests.at(-1).route).toBe('PUT /sync/cards');
-    expect(await countPending()).toBe(2);
+    expect(getUploadedCards().map((card) => card.wordId)).toEqual(['ni3']);
+    expect(await countPending()).toBe(4);
   });
 
   test('keeps the clock offset across launches', async () => {

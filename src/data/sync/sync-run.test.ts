@@ -3,7 +3,7 @@ import { SAMPLE_TOKENS } from '@dev/api/routes/account';
 import { SimulatedDevice } from '@tests/support/simulated-device';
 
 const STATE_ROUTE = 'GET /sync/state';
-const UPLOAD_ROUTES = ['PUT /sync/cards', 'POST /sync/logs'];
+const UPLOAD_ROUTE = 'PUT /sync/cards';
 
 let api;
 let device: SimulatedDevice;
@@ -26,7 +26,7 @@ beforeEach(async () => {
   api = createInMemoryApi();
   api.setHandlers({
     [STATE_ROUTE]: () => ({ resetEpoch: 0, revision, serverTime: Date.now() }),
-    'PUT /sync/cards': createReceipt,
+    [UPLOAD_ROUTE]: createReceipt,
     'POST /sync/logs': createReceipt,
   });
   device = await SimulatedDevice.create({ transport: api });
@@ -36,7 +36,22 @@ beforeEach(async () => {
 });
 
 test('a sync after a complete sync only uploads', async () => {
-  expect(await recordSyncRoutes()).toEqual(UPLOAD_ROUTES);
+  expect(await recordSyncRoutes()).toEqual([UPLOAD_ROUTE]);
+});
+
+test('the first 500 logs go with the cards, and the rest follow', async () => {
+  for (let index = 0; index < 500; index += 1) await device.reviewWord('ni3', 1);
+
+  await device.synchronize();
+
+  const logBatches = api.requests.slice(-2).map(({ body }) => body.logs);
+  expect(logBatches.map((logs) => logs.length)).toEqual([500, 1]);
+  expect(
+    logBatches
+      .flat()
+      .map((log) => log.id)
+      .sort(),
+  ).toEqual(await device.readLogIds());
 });
 
 test('a sync with nothing to upload reads the state', async () => {
@@ -50,7 +65,7 @@ test('a receipt that shows another device’s write starts a pull', async () => 
 
   const routes = await recordSyncRoutes();
 
-  expect(routes.slice(0, 4)).toEqual([...UPLOAD_ROUTES, STATE_ROUTE, 'GET /sync/cards']);
+  expect(routes.slice(0, 3)).toEqual([UPLOAD_ROUTE, STATE_ROUTE, 'GET /sync/cards']);
 });
 
 async function signInAgain() {
@@ -59,9 +74,9 @@ async function signInAgain() {
 }
 
 async function failSync() {
-  api.setHandlers({ 'PUT /sync/cards': () => createErrorResponse(500, { code: 'server_error' }) });
+  api.setHandlers({ [UPLOAD_ROUTE]: () => createErrorResponse(500, { code: 'server_error' }) });
   await expect(device.synchronize()).rejects.toThrow('server_error');
-  api.setHandlers({ 'PUT /sync/cards': createReceipt });
+  api.setHandlers({ [UPLOAD_ROUTE]: createReceipt });
 }
 
 test.each([
@@ -72,5 +87,5 @@ test.each([
 ])('after %s, the state is read before any upload', async (_name, triggerEvent) => {
   await triggerEvent();
 
-  expect(await recordSyncRoutes()).toEqual([STATE_ROUTE, ...UPLOAD_ROUTES]);
+  expect(await recordSyncRoutes()).toEqual([STATE_ROUTE, UPLOAD_ROUTE]);
 });

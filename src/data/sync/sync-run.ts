@@ -78,11 +78,13 @@ async function runSteps(
     async writeCards(work) {
       await cards.writeCards(userId, guardWork(assertActive, work));
     },
-    recordReceipt(table, receipt) {
+    recordReceipt(batchName, receipt) {
       result.isConfirmed = receipt.previousRevision === result.revision;
       if (result.isConfirmed) result.revision = receipt.revision;
       if (receipt.rejections.length === 0) return;
-      reportError(new Error(`server rejected ${table}: ${JSON.stringify(receipt.rejections[0])}`));
+      reportError(
+        new Error(`server rejected ${batchName}: ${JSON.stringify(receipt.rejections[0])}`),
+      );
     },
   };
   for (const step of SYNC_STEPS) await step.run(context);

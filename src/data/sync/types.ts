@@ -20,7 +20,7 @@ export interface SyncContext {
   /** Like the card store's, with the same check. */
   writeCards(work: Parameters<CardStore['writeCards']>[1]): Promise<void>;
   /** Takes each upload's receipt. It reports refused rows, which leave the queue all the same. */
-  recordReceipt(table: string, receipt: Schemas['BatchReceipt']): void;
+  recordReceipt(batchName: string, receipt: Schemas['BatchReceipt']): void;
 }
 
 export interface GuestCopy {

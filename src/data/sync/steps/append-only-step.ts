@@ -1,4 +1,5 @@
 import type { Schemas } from '@/lib/api/client';
+import type { SqlExecutor } from '@/lib/database';
 
 import { BATCH_SIZE, pullPages, uploadBatches } from '../paging';
 import type { SyncContext, SyncStep } from '../types';
@@ -17,6 +18,11 @@ interface AppendOnlyOptions<Row> {
   ): Promise<{ rows: Row[]; cursor: number; hasMore: boolean }>;
 }
 
+export interface AppendOnlyStep<Row> extends SyncStep {
+  selectPendingRows(executor: SqlExecutor, ownerId: string, limit: number): Promise<Row[]>;
+  markRowsSent(executor: SqlExecutor, ownerId: string, rows: Row[]): Promise<void>;
+}
+
 /** Creates the step for rows that never change, and so are only deduplicated by id. */
 export function createAppendOnlyStep<Row extends { id: string }>({
   table,
@@ -24,7 +30,7 @@ export function createAppendOnlyStep<Row extends { id: string }>({
   batchSize = BATCH_SIZE,
   uploadRows,
   pullPage,
-}: AppendOnlyOptions<Row>): SyncStep {
+}: AppendOnlyOptions<Row>): AppendOnlyStep<Row> {
   const entries = Object.entries<string>(columns);
   const columnList = entries.map(([, column]) => column).join(', ');
   const fieldList = entries.map(([field, column]) => `${column} AS ${field}`).join(', ');
@@ -32,22 +38,29 @@ export function createAppendOnlyStep<Row extends { id: string }>({
   const insertSql = `INSERT OR IGNORE INTO ${table} (${columnList}, owner_id, is_dirty)`;
   const pendingSql = `FROM ${table} WHERE owner_id = ? AND is_dirty`;
 
+  function selectPendingRows(
+    executor: SqlExecutor,
+    ownerId: string,
+    limit: number,
+  ): Promise<Row[]> {
+    return executor.select<Row>(`SELECT ${fieldList} ${pendingSql} LIMIT ?`, [ownerId, limit]);
+  }
+
+  function markRowsSent(executor: SqlExecutor, ownerId: string, rows: Row[]): Promise<void> {
+    return executor.run(
+      `UPDATE ${table} SET is_dirty = 0 WHERE (id, owner_id) IN (SELECT value, ? FROM json_each(?))`,
+      [ownerId, JSON.stringify(rows.map((row) => row.id))],
+    );
+  }
+
   function uploadPendingRows(context: SyncContext): Promise<void> {
     return uploadBatches(
       context,
-      (transaction) =>
-        transaction.select<Row>(`SELECT ${fieldList} ${pendingSql} LIMIT ?`, [
-          context.userId,
-          batchSize,
-        ]),
+      (transaction) => selectPendingRows(transaction, context.userId, batchSize),
       async (rows) => {
         context.recordReceipt(table, await uploadRows(context, rows));
         await context.runTransaction((transaction) =>
-          transaction.run(
-            `UPDATE ${table} SET is_dirty = 0
-             WHERE (id, owner_id) IN (SELECT value, ? FROM json_each(?))`,
-            [context.userId, JSON.stringify(rows.map((row) => row.id))],
-          ),
+          markRowsSent(transaction, context.userId, rows),
         );
       },
     );
@@ -70,6 +83,8 @@ export function createAppendOnlyStep<Row extends { id: string }>({
 
   return {
     tables: [table],
+    selectPendingRows,
+    markRowsSent,
     copyGuestRows: (transaction, { sourceOwnerId, targetOwnerId }) =>
       transaction.run(`${insertSql} SELECT ${columnList}, ?, 1 FROM ${table} WHERE owner_id = ?`, [
         targetOwnerId,

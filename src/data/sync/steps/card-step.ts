@@ -11,6 +11,10 @@ import { getResponseData, type Schemas } from '@/lib/api/client';
 
 import { BATCH_SIZE, pullPages, uploadBatches } from '../paging';
 import type { SyncContext, SyncStep } from '../types';
+import { logStep } from './log-step';
+
+/** Logs go with the cards, so a practice session is one request. The log step sends any more. */
+const MAX_ATTACHED_LOG_COUNT = 500;
 
 type ServerCard = Schemas['Card'];
 
@@ -33,13 +37,17 @@ function uploadCards(context: SyncContext): Promise<void> {
     context,
     (transaction) => selectDirtyCards(transaction, userId, BATCH_SIZE),
     async (sentCards) => {
-      const receipt = await getResponseData(
-        api.PUT('/sync/cards', { body: { resetEpoch, cards: sentCards } }),
+      const logs = await context.runTransaction((transaction) =>
+        logStep.selectPendingRows(transaction, userId, MAX_ATTACHED_LOG_COUNT),
       );
-      context.recordReceipt('cards', receipt);
+      const receipt = await getResponseData(
+        api.PUT('/sync/cards', { body: { resetEpoch, cards: sentCards, logs } }),
+      );
+      context.recordReceipt('cards or review_logs', receipt);
       const storedCards = indexByWordId(receipt.cards);
       await context.writeCards(async (transaction) => {
         await markCardsSent(transaction, userId, sentCards);
+        await logStep.markRowsSent(transaction, userId, logs);
         if (storedCards.size === 0) return [];
         const localCards = indexByWordId(
           await selectCards(transaction, userId, [...storedCards.keys()]),
