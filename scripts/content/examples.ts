@@ -102,11 +102,15 @@ export function createTokenizer(words: WordRow[]) {
 
 export function buildExampleFiles(examples: ExampleRow[], words: WordRow[]): ContentFiles {
   const tokenizeSentence = createTokenizer(words);
-  const records = examples.map((example): ExampleRecord => ({
-    id: example.example_id,
-    wordId: example.word_id,
-    tokens: tokenizeSentence(example, example.word_id),
-  }));
+  const records = examples.map((example): ExampleRecord => [
+    example.example_id,
+    example.word_id,
+    tokenizeSentence(example, example.word_id).map((token) => [
+      token.text,
+      token.pinyin,
+      token.wordId,
+    ]),
+  ]);
 
   const files: ContentFiles = { examples: records };
   for (const language of LANGUAGES) {

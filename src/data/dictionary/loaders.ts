@@ -59,9 +59,14 @@ export async function loadExamples(
     loadContent<string[]>(readContent, `translations-${language}`),
   ]);
   const examplesByWordId = new Map<string, Example[]>();
-  records.forEach((record, index) => {
-    const example = { ...record, translation: translations[index] ?? '' };
-    examplesByWordId.set(record.wordId, [...(examplesByWordId.get(record.wordId) ?? []), example]);
+  records.forEach(([id, wordId, tokenRecords], index) => {
+    const tokens = tokenRecords.map(([text, pinyin, tokenWordId]) => ({
+      text,
+      pinyin,
+      wordId: tokenWordId,
+    }));
+    const example = { id, wordId, tokens, translation: translations[index] ?? '' };
+    examplesByWordId.set(wordId, [...(examplesByWordId.get(wordId) ?? []), example]);
   });
   return examplesByWordId;
 }

@@ -99,4 +99,8 @@ export interface WordFile {
 }
 
 /** A row of the `examples` content file. */
-export type ExampleRecord = Omit<Example, 'translation'>;
+export type ExampleRecord = [
+  id: string,
+  wordId: string,
+  tokens: [text: string, pinyin: string, wordId: string | null][],
+];

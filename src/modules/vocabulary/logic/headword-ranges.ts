@@ -1,4 +1,4 @@
-import type { ExampleRecord } from '@/data/dictionary/types';
+import type { Example } from '@/data/dictionary/types';
 import { findWordRanges, joinTokens } from '@/lib/text-token';
 
 /** Separates the halves of a paired conjunction, such as 虽然……但是……. */
@@ -6,7 +6,7 @@ const PAIR_SEPARATOR = '……';
 
 /** Returns where the example's word is: as whole tokens, or else inside or across tokens. */
 export function findHeadwordRanges(
-  { tokens, wordId }: ExampleRecord,
+  { tokens, wordId }: Example,
   headword: string,
 ): { start: number; end: number }[] {
   const tokenRanges = findWordRanges(tokens, [wordId]);
