@@ -5,8 +5,6 @@ from django.core.files.storage import storages
 from django.urls import resolve
 
 from lexicon import load_lexicon
-from pronunciation.classifier import load_networks
-from pronunciation.pitch import get_pitch_detector
 from tutor.clips import SAMPLE_RATE, Clip, decode_clip
 from tutor.providers import get_language_model, get_speech_recognizer, get_speech_synthesizer
 
@@ -16,12 +14,10 @@ def warm_up_process() -> None:
     load_lexicon()
     resolve("/health")
     decode_clip(build_tone_clip()).contains_speech()
-    storages["default"]
+    storages["default"]  # The lookup builds the S3 client.
     get_speech_recognizer()
     get_language_model()
     get_speech_synthesizer()
-    get_pitch_detector()
-    load_networks()
     # These objects live as long as the process. Unfrozen, each full collection scans them all
     # and pauses every turn in progress.
     gc.collect()

@@ -2,12 +2,15 @@
 
 from dataclasses import dataclass
 from functools import cache
+from typing import TYPE_CHECKING
 
 import numpy as np
 from numpy.typing import NDArray
-from swift_f0 import SwiftF0
 
 from tutor.clips import SAMPLE_RATE, Clip
+
+if TYPE_CHECKING:
+    from swift_f0 import SwiftF0
 
 FloatArray = NDArray[np.float64]
 
@@ -35,8 +38,11 @@ class PitchTrack:
 
 
 @cache
-def get_pitch_detector() -> SwiftF0:
+def get_pitch_detector() -> "SwiftF0":
     """Return the process's detector, which is thread-safe and runs on the calling thread."""
+    # ONNX Runtime takes about 30 MB, which a process that assesses no tones need not hold.
+    from swift_f0 import SwiftF0
+
     return SwiftF0(threads=1, spin=False)
 
 
