@@ -49,7 +49,10 @@ class UserAdmin(ReadOnlyAdmin):
     ordering = ["-created_at"]
     actions = ["revoke_sessions", "restore_trial"]
     fields = [
-        *list_display,
+        "id",
+        "email",
+        "is_active",
+        "created_at",
         "interface_language",
         "meaning_language",
         "spoken_level",
@@ -100,7 +103,7 @@ class EntitlementAdmin(ReadOnlyAdmin):
     search_fields = ["=user__id", "user__email", "=subscription__original_transaction_id"]
     search_help_text = "User ID, email address or original transaction ID"
     ordering = ["-expires_at"]
-    fields = [*list_display, "subscription"]
+    fields = ["user", "tier", "billing_period", "purchased_at", "expires_at", "subscription"]
 
 
 @admin.register(ReportedReply, site=site)
