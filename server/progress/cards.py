@@ -1,13 +1,21 @@
 from typing import Any
 from uuid import UUID
 
-from django.db import transaction
-from django.db.models.expressions import RawSQL
+from django.db import connection, transaction
 
 from progress.conflicts import clamp_stamp, resolve_edit, resolve_merge
 from progress.models import Card, ReviewLog
 from progress.rows import CardRow, ReviewLogRow, UploadedCardRow
 from progress.sync import RevisionRange, get_server_time, lock_sync_state, save_revision, write_rows
+
+READ_COLUMNS = [*CardRow.__annotations__, "merge_ids"]
+# LIMIT forces an index lookup per word. With IN, the planner may scan all of the account's cards.
+READ_CARDS_SQL = f"""
+    SELECT card.* FROM unnest(%s::text[]) AS uploaded (word_id), LATERAL (
+        SELECT {", ".join(READ_COLUMNS)} FROM {Card._meta.db_table}
+        WHERE user_id = %s AND word_id = uploaded.word_id LIMIT 1
+    ) AS card
+"""
 
 
 @transaction.atomic
@@ -49,10 +57,9 @@ def store_cards(
 
 def _read_cards(user_id: UUID, word_ids: list[str]) -> dict[str, tuple[CardRow, list[str]]]:
     """Returns each stored card of `word_ids` with the ids of the merges applied to it."""
-    # One array parameter is several times faster than a parameter for each word.
-    word_id_query = RawSQL("SELECT unnest(%s::text[])", [word_ids])
-    cards = Card.objects.filter(user_id=user_id, word_id__in=word_id_query)
-    rows: Any = cards.values(*CardRow.__annotations__, "merge_ids")
+    with connection.cursor() as cursor:
+        cursor.execute(READ_CARDS_SQL, [word_ids, user_id])
+        rows: list[Any] = [dict(zip(READ_COLUMNS, row, strict=True)) for row in cursor.fetchall()]
     return {row["word_id"]: (row, row.pop("merge_ids").split()) for row in rows}
 
 
