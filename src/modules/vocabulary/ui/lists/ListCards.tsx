@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   Badge,
@@ -19,16 +19,20 @@ import { radii, spacing, type GradientName } from '@/lib/theme';
 import { getListAccent } from './list-accent';
 import type { ListWithProgress } from '../../logic/list-shortcuts';
 
+/** Below this window width, a badge with an icon does not fit beside the list's tile. */
+const MINIMUM_WIDTH_FOR_BADGE_ICON = 360;
+
 export function ListCard({ list, progress }: ListWithProgress) {
   const { t } = useTranslation();
   const language = useInterfaceLanguage();
   const percent = useFormatters().formatPercent(progress.learnedShare);
+  const hasBadgeIcon = useWindowDimensions().width >= MINIMUM_WIDTH_FOR_BADGE_ICON;
   return (
     <Card onPress={() => openList(list.id)} testID={`list-${list.id}`} style={styles.card}>
       <Row align="flex-start" justify="space-between" gap="xs" wraps>
         <IconTile glyph={list.glyph} accent={getListAccent(list)} />
         {progress.learnedShare === 1 ? (
-          <Badge icon="check" label={percent} accent="primary" />
+          <Badge icon={hasBadgeIcon ? 'check' : undefined} label={percent} accent="primary" />
         ) : (
           <Text variant="caption" weight={600} color="textSecondary">
             {percent}
