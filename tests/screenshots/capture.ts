@@ -73,8 +73,12 @@ export const test = base.extend({
       for (const variant of VARIANTS) {
         await applyVariant(app, variant);
         if (!isLoading) await expect(app.get('skeleton')).toHaveCount(0);
+        await expect(app.get('crash-screen')).toHaveCount(0);
         await prepare();
-        await app.page.screenshot({ path: `screenshots/${state}.${variant}.png` });
+        await app.page.screenshot({
+          path: `screenshots/${state}.${variant}.png`,
+          animations: 'disabled',
+        });
         if (variant.startsWith('en.')) await checkAccessibility(app.page, `${state}.${variant}`);
       }
       await applyVariant(app, 'en.light');
