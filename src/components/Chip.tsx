@@ -56,6 +56,7 @@ export function ChipRow({ children, isAtEnd = false }: ChipRowProps) {
     <ScrollView
       ref={scrollerRef}
       onContentSizeChange={revealEnd}
+      onLayout={revealEnd}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components';
+import { spacing } from '@/lib/theme';
 
 import { isFlawless, type WritingAttempt } from '../logic/writing-attempt';
 import type { WritingStep } from '../logic/writing-steps';
@@ -35,5 +36,5 @@ export function WritingFeedback(props: WritingFeedbackProps) {
 }
 
 const styles = StyleSheet.create({
-  area: { minHeight: 76, justifyContent: 'center' },
+  area: { minHeight: 76, justifyContent: 'center', paddingBottom: spacing.sm },
 });
