@@ -1,5 +1,6 @@
 import { calculateDistance, calculatePathLength } from '@/data/strokes/geometry';
 import type { Point } from '@/data/strokes/types';
+import { calculateMean } from '@/lib/statistics';
 
 /** Returns `count` evenly spaced points along `points`, so that drawing speed has no effect. */
 export function resamplePoints(points: readonly Point[], count: number): Point[] {
@@ -21,10 +22,6 @@ export function resamplePoints(points: readonly Point[], count: number): Point[]
   });
   while (samples.length < count) samples.push(points.at(-1) ?? [0, 0]);
   return samples;
-}
-
-function calculateMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 export function calculateCentroid(points: readonly Point[]): Point {

@@ -1,5 +1,6 @@
 /** Pitch curves as evenly spaced levels on Chao's scale, from 1 (low) to 5 (high). */
 import type { Tone } from '@/lib/pinyin';
+import { calculateMean } from '@/lib/statistics';
 
 import { NEUTRAL_TONE } from './spoken-syllables';
 import type { JudgedSyllable } from './verdicts';
@@ -54,10 +55,6 @@ export function getExpectedCurves(tones: readonly Tone[]): number[][] {
     const nonFinalShape = index < tones.length - 1 ? NON_FINAL_SHAPES[tone] : null;
     return sampleShape(neutralShape ?? nonFinalShape ?? FINAL_SHAPES[tone]);
   });
-}
-
-function calculateMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 /**
