@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
+import { formatLevelName } from '@/data/dictionary/level-name';
 import { HSK2_LEVELS, HSK3_LEVELS, type Hsk3Level, type WordList } from '@/data/dictionary/types';
 import type { LocalizedText } from '@/lib/i18n/languages';
 
 import {
+  createLocalizedColumns,
   getLocalizedText,
   identifier,
-  localizedColumns,
   mapLanguages,
   type ContentSource,
 } from './table';
@@ -15,7 +16,7 @@ import type { WordRow } from './words';
 const topicSchema = z.object({
   topic_id: identifier,
   glyph: z.string().length(1),
-  ...localizedColumns('title'),
+  ...createLocalizedColumns('title'),
 });
 
 const LEVEL_GLYPHS: Record<Hsk3Level, string> = {
@@ -49,7 +50,7 @@ function createList(fields: Omit<WordList, 'wordCount'>, words: WordRow[]): List
 }
 
 function createLevelList(kind: 'hsk2' | 'hsk3', level: Hsk3Level, words: WordRow[]): ListWithWords {
-  const title = mapLanguages(() => `HSK ${level.replace('-', '–')}`);
+  const title = mapLanguages(() => `HSK ${formatLevelName(level)}`);
   const levelWords = words
     .filter((word) => word[`${kind}_level`] === level)
     .sort((first, second) => (first.pinyin_numbered < second.pinyin_numbered ? -1 : 1));

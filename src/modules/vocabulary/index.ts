@@ -1,7 +1,6 @@
 export { downloadAudio } from './data/download-audio';
 export { calculateListProgress } from './logic/study-status';
 export { ExampleSentence } from './ui/ExampleSentence';
-export { formatLevelName } from './ui/LevelBadge';
 export { getListAccent } from './ui/lists/list-accent';
 export { ListShortcuts } from './ui/lists/ListShortcuts';
 export { ListsScreen } from './ui/lists/ListsScreen';

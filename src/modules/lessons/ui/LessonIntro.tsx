@@ -13,10 +13,9 @@ import {
   SectionTitle,
   Text,
 } from '@/components';
-import type { Word } from '@/data/dictionary';
+import { formatLevelName, type Word } from '@/data/dictionary';
 import type { GrammarNote, Lesson } from '@/data/lessons/types';
 import { createStyles, radii, shadows, spacing } from '@/lib/theme';
-import { formatLevelName } from '@/modules/vocabulary';
 
 function NoteCard({ note }: { note: GrammarNote }) {
   const { t } = useTranslation();

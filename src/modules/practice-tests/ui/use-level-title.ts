@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatLevelName } from '@/modules/vocabulary';
+import { formatLevelName } from '@/data/dictionary';
 
 import { findLevel, STANDARD_NAMES } from '../logic/levels';
 

@@ -1,11 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components';
-import type { Word } from '@/data/dictionary';
-
-export function formatLevelName(level: string): string {
-  return level.replace('-', '–');
-}
+import { formatLevelName, type Word } from '@/data/dictionary';
 
 /** Shows the word's level in HSK 3.0, or else in HSK 2.0. A few measure words have neither. */
 export function LevelBadge({ word }: { word: Word }) {

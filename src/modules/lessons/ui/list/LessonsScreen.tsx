@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow, ErrorView, Screen, TabHeader } from '@/components';
-import { HSK3_LEVELS, type Hsk3Level } from '@/data/dictionary';
+import { formatLevelName, HSK3_LEVELS, type Hsk3Level } from '@/data/dictionary';
 import { spacing } from '@/lib/theme';
-import { formatLevelName } from '@/modules/vocabulary';
 
 import { LevelLessons } from './LevelLessons';
 import { useCourse } from '../../data/use-content';

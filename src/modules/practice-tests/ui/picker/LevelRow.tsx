@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconTile, Text, Touchable } from '@/components';
-import { findList } from '@/data/dictionary';
+import { findList, formatLevelName } from '@/data/dictionary';
 import { useFormatters } from '@/lib/i18n';
 import { spacing } from '@/lib/theme';
-import { formatLevelName, getListAccent } from '@/modules/vocabulary';
+import { getListAccent } from '@/modules/vocabulary';
 
 import type { TestLevel } from '../../logic/levels';
 

@@ -14,10 +14,9 @@ import {
   Text,
   Toggle,
 } from '@/components';
-import { useDictionary } from '@/data/dictionary';
+import { formatLevelName, useDictionary } from '@/data/dictionary';
 import { formatDuration, useFormatters } from '@/lib/i18n';
 import { useIsAudioAvailable } from '@/modules/practice';
-import { formatLevelName } from '@/modules/vocabulary';
 
 import { useTestStart } from '../../data/use-test-start';
 import { getLevelWords, STANDARD_NAMES, type TestLevel } from '../../logic/levels';

@@ -4,14 +4,13 @@ import { View } from 'react-native';
 import { AudioButton, Badge, PinyinText, Row, Text } from '@/components';
 import { useSpokenWordIds } from '@/data/account';
 import { useCard } from '@/data/cards';
-import type { Word } from '@/data/dictionary';
+import { formatLevelName, type Word } from '@/data/dictionary';
 import { getWordAudioKey } from '@/lib/audio';
 import { createStyles, radii, spacing } from '@/lib/theme';
 import { useNow } from '@/lib/use-now';
 
 import { useHanVietReading } from '../../data/use-han-viet-reading';
 import { getStudyStatus } from '../../logic/study-status';
-import { formatLevelName } from '../LevelBadge';
 import { SpokenBadge, StudyBadge } from '../StudyBadge';
 
 /** Fits a line of the narrowest screen. */
