@@ -13,8 +13,6 @@ export const textVariants = {
   overline: { size: 12, weight: 600 },
   caption: { size: 12, weight: 400 },
   hanziSentence: { size: 21, weight: 400 },
-  hanziRow: { size: 28, weight: 400 },
-  hanziWord: { size: 68, weight: 400 },
   hanziCard: { size: 92, weight: 400 },
 } as const satisfies Record<string, { size: number; weight: FontWeight }>;
 
