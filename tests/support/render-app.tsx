@@ -1,5 +1,5 @@
 import { SAMPLE_TOKENS } from '@dev/api/routes/account';
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { createRuntime } from '@/data/runtime';
 import { updateSettings } from '@/lib/settings';
@@ -42,4 +42,9 @@ export async function renderApp({
 
 export async function advanceTime(milliseconds: number) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+export async function pressButton(testId: string) {
+  fireEvent.press(screen.getByTestId(testId));
+  await advanceTime(100);
 }

@@ -1,7 +1,7 @@
 import { SAMPLE_PROFILE } from '@dev/api/routes/account';
 import { SAMPLE_ENTITLEMENT } from '@dev/api/routes/billing';
 import { createBillingHandlers, createTransaction } from '@tests/support/billing';
-import { advanceTime, renderApp } from '@tests/support/render-app';
+import { advanceTime, pressButton, renderApp } from '@tests/support/render-app';
 import { createTestServices } from '@tests/support/test-services';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
@@ -17,11 +17,6 @@ beforeEach(() => {
 async function openPaywall({ reason = 'lesson', isSignedIn = true, ...entitlements } = {}) {
   const handlers = createBillingHandlers(entitlements);
   await renderApp({ url: `/paywall?reason=${reason}`, isSignedIn, services, handlers });
-  await advanceTime(100);
-}
-
-async function press(testId) {
-  fireEvent.press(screen.getByTestId(testId));
   await advanceTime(100);
 }
 
@@ -47,7 +42,7 @@ describe('offers', () => {
     await openPaywall();
     expect(screen.getByText('Yearly · save 33%')).toBeOnTheScreen();
 
-    await press('segment-monthly');
+    await pressButton('segment-monthly');
 
     expect(within(screen.getByTestId('plan-ultimate')).getByText('$14.99')).toBeOnTheScreen();
     expect(screen.getByText('Renews monthly at $7.99. Cancel any time.')).toBeOnTheScreen();
@@ -66,7 +61,7 @@ describe('offers', () => {
     await openPaywall({ isSignedIn: false, current: SAMPLE_ENTITLEMENT });
 
     fireEvent.press(screen.getByText('Sign in'));
-    await press('sign-in-with-apple');
+    await pressButton('sign-in-with-apple');
 
     expect(screen.getByText('Renews on Jan 31, 2099')).toBeOnTheScreen();
   });
@@ -76,7 +71,7 @@ describe('offers', () => {
     await openPaywall();
     expect(screen.getByTestId('notice-store-unavailable')).toBeOnTheScreen();
 
-    await press('retry');
+    await pressButton('retry');
 
     expect(screen.getByTestId('purchase')).toBeEnabled();
   });
@@ -92,7 +87,7 @@ describe('offers', () => {
   test('the current plan is marked and cannot be bought again', async () => {
     await openPaywall({ current: SAMPLE_ENTITLEMENT });
 
-    await press('plan-plus');
+    await pressButton('plan-plus');
 
     expect(within(screen.getByTestId('plan-plus')).getByText('Your plan')).toBeOnTheScreen();
     expect(screen.queryByTestId('purchase')).toBeNull();
@@ -104,7 +99,7 @@ describe('purchase', () => {
     const transaction = preparePurchase();
     await openPaywall();
 
-    await press('purchase');
+    await pressButton('purchase');
 
     expect(screen.getByText('Welcome to Plus')).toBeOnTheScreen();
     expect(transaction.finish).toHaveBeenCalledTimes(1);
@@ -112,13 +107,13 @@ describe('purchase', () => {
 
   test('a guest signs in and returns to the chosen plan', async () => {
     await openPaywall({ isSignedIn: false });
-    await press('plan-ultimate');
-    await press('segment-monthly');
+    await pressButton('plan-ultimate');
+    await pressButton('segment-monthly');
 
-    await press('purchase');
+    await pressButton('purchase');
     expect(services.billing.purchase).not.toHaveBeenCalled();
-    await press('sign-in-with-apple');
-    await press('purchase');
+    await pressButton('sign-in-with-apple');
+    await pressButton('purchase');
 
     expect(services.billing.purchase.mock.calls).toEqual([
       ['ultimate', 'monthly', SAMPLE_PROFILE.id],
@@ -128,7 +123,7 @@ describe('purchase', () => {
   test('a cancelled purchase says that nothing was charged', async () => {
     await openPaywall();
 
-    await press('purchase');
+    await pressButton('purchase');
 
     expect(screen.getByText('Cancelled. You weren’t charged.')).toBeOnTheScreen();
   });
@@ -137,7 +132,7 @@ describe('purchase', () => {
     services.billing.purchase.mockRejectedValue(new Error('payment declined'));
     await openPaywall();
 
-    await press('purchase');
+    await pressButton('purchase');
 
     expect(screen.getByTestId('notice-purchase-failed')).toBeOnTheScreen();
     expect(screen.getByTestId('purchase')).toBeEnabled();
@@ -146,7 +141,7 @@ describe('purchase', () => {
   test('a pending purchase activates once it is approved', async () => {
     services.billing.purchase.mockResolvedValue({ status: 'pending' });
     await openPaywall();
-    await press('purchase');
+    await pressButton('purchase');
     expect(screen.getByTestId('notice-pending')).toBeOnTheScreen();
 
     services.billing.currentEntitlement.mockResolvedValue([createTransaction()]);
@@ -158,7 +153,7 @@ describe('purchase', () => {
   test('a purchase that the server missed stays unfinished and is sent again', async () => {
     const transaction = preparePurchase('service_unavailable');
     await openPaywall();
-    await press('purchase');
+    await pressButton('purchase');
     expect(screen.getByTestId('notice-undelivered')).toBeOnTheScreen();
     expect(transaction.finish).not.toHaveBeenCalled();
 
@@ -172,7 +167,7 @@ describe('purchase', () => {
     const transaction = preparePurchase('transaction_other_account');
     await openPaywall();
 
-    await press('purchase');
+    await pressButton('purchase');
 
     expect(screen.getByText(/belongs to another Kailiao account/)).toBeOnTheScreen();
     expect(transaction.finish).not.toHaveBeenCalled();
@@ -182,7 +177,7 @@ describe('purchase', () => {
     preparePurchase();
     await openPaywall({ granted: SAMPLE_PROFILE.entitlement });
 
-    await press('purchase');
+    await pressButton('purchase');
 
     expect(screen.getByTestId('notice-purchase-failed')).toBeOnTheScreen();
   });
@@ -190,10 +185,10 @@ describe('purchase', () => {
   test('a downgrade names its start date and is scheduled', async () => {
     preparePurchase();
     await openPaywall({ current: ULTIMATE, granted: ULTIMATE });
-    await press('plan-plus');
+    await pressButton('plan-plus');
     expect(screen.getByText(/^Starts on Jan 31, 2099\./)).toBeOnTheScreen();
 
-    await press('purchase');
+    await pressButton('purchase');
 
     expect(screen.getByTestId('notice-scheduled')).toBeOnTheScreen();
   });
@@ -209,7 +204,7 @@ describe('restore', () => {
     services.billing.restore.mockResolvedValue(transactions);
     await openPaywall();
 
-    await press('restore-purchases');
+    await pressButton('restore-purchases');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -218,7 +213,7 @@ describe('restore', () => {
     services.billing.restore.mockRejectedValue(new Error('network'));
     await openPaywall();
 
-    await press('restore-purchases');
+    await pressButton('restore-purchases');
 
     expect(screen.getByTestId('notice-restore-failed')).toBeOnTheScreen();
   });

@@ -3,10 +3,10 @@ import { SAMPLE_ENTITLEMENT } from '@dev/api/routes/billing';
 import { mediaHandlers } from '@dev/api/routes/media';
 import { createBillingHandlers } from '@tests/support/billing';
 import { readContent } from '@tests/support/read-content';
-import { advanceTime, renderApp } from '@tests/support/render-app';
+import { advanceTime, pressButton, renderApp } from '@tests/support/render-app';
 import { createTestServices } from '@tests/support/test-services';
 import { router } from 'expo-router';
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { act, screen, within } from 'expo-router/testing-library';
 
 import { createCard } from '@/data/cards/types';
 import { getWordAudioKey } from '@/lib/audio';
@@ -31,11 +31,6 @@ async function launchApp({ url = TEST_URL, current = ULTIMATE, handlers = {} } =
     services,
     handlers: { ...createBillingHandlers({ current }), ...handlers },
   }));
-  await advanceTime(100);
-}
-
-async function pressButton(testId) {
-  fireEvent.press(screen.getByTestId(testId));
   await advanceTime(100);
 }
 

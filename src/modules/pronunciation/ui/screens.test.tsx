@@ -1,16 +1,11 @@
 import { createErrorResponse } from '@dev/api/in-memory-api';
-import { advanceTime, renderApp } from '@tests/support/render-app';
+import { advanceTime, pressButton, renderApp } from '@tests/support/render-app';
 import { createTestServices } from '@tests/support/test-services';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { getWordAudioKey } from '@/lib/audio';
 
 const ASSESSMENT_ROUTE = 'POST /tone-assessments';
-
-async function press(testId) {
-  fireEvent.press(screen.getByTestId(testId));
-  await advanceTime(100);
-}
 
 async function openScreen(url, options = {}) {
   const app = await renderApp({ url, ...options });
@@ -33,8 +28,8 @@ describe('saying tones', () => {
   test('a guest signs in and returns to the word', async () => {
     await openWord({ isSignedIn: false });
 
-    await press('open-sign-in');
-    await press('sign-in-with-apple');
+    await pressButton('open-sign-in');
+    await pressButton('sign-in-with-apple');
 
     expect(screen.getByTestId('tones-word-xue2xiao4')).toBeOnTheScreen();
   });
@@ -54,7 +49,7 @@ describe('saying tones', () => {
     const { services } = await openWord();
     await recordClip();
 
-    await press('play-my-voice');
+    await pressButton('play-my-voice');
 
     expect(services.player.play).toHaveBeenLastCalledWith('file:///clip', 1);
   });
@@ -67,7 +62,7 @@ describe('saying tones', () => {
     const getReleaseCounts = () => clips.map(({ release }) => release.mock.calls.length);
     expect(getReleaseCounts()).toEqual([1, 0]);
 
-    await press('finish-word');
+    await pressButton('finish-word');
 
     expect(getReleaseCounts()).toEqual([1, 1]);
   });
@@ -118,7 +113,7 @@ describe('saying tones', () => {
   test('a word of three syllables offers a round instead', async () => {
     await openScreen('/tones?wordId=tu2shu1guan3', { isSignedIn: true });
 
-    await press('start-round');
+    await pressButton('start-round');
 
     expect(screen.getByTestId('exercise-counter')).toHaveTextContent('1/10');
   });
@@ -126,7 +121,7 @@ describe('saying tones', () => {
   test('skipped words are not scored in the summary', async () => {
     await openScreen('/tones', { isSignedIn: true });
 
-    for (let index = 0; index < 10; index += 1) await press('finish-word');
+    for (let index = 0; index < 10; index += 1) await pressButton('finish-word');
 
     expect(screen.getByTestId('tones-unchecked-count')).toHaveTextContent(/10/);
   });
@@ -156,10 +151,10 @@ describe('the listening drill offline', () => {
   ])('tone %i for the first syllable of kěyǐ is %s', async (tone, verdict) => {
     await openDrill(['ke3yi3']);
 
-    await press(`tone-option-0-${tone}`);
-    await press('tone-option-1-3');
-    await press('check-tones');
-    await press('continue');
+    await pressButton(`tone-option-0-${tone}`);
+    await pressButton('tone-option-1-3');
+    await pressButton('check-tones');
+    await pressButton('continue');
 
     expect(screen.getByTestId(`tones-${verdict}-count`)).toHaveTextContent(/1/);
   });

@@ -1,6 +1,6 @@
 import '@tests/support/flash-list-layout';
 
-import { advanceTime, renderApp } from '@tests/support/render-app';
+import { advanceTime, pressButton, renderApp } from '@tests/support/render-app';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
@@ -10,11 +10,6 @@ async function openScreen(url, options = {}) {
   const app = await renderApp({ url, ...options });
   await advanceTime(100);
   return app;
-}
-
-async function press(testId) {
-  fireEvent.press(screen.getByTestId(testId));
-  await advanceTime(100);
 }
 
 function learnWords(wordIds) {
@@ -48,7 +43,7 @@ test('a list card shows its word count and the share learned', async () => {
 test('a measure word shows what it counts and its nouns', async () => {
   await openScreen('/lists');
 
-  await press('segment-measure');
+  await pressButton('segment-measure');
 
   expect(screen.getByTestId('word-row-zhang1')).toHaveTextContent(/flat.*桌子/);
 });
@@ -56,7 +51,7 @@ test('a measure word shows what it counts and its nouns', async () => {
 test('a filter shows only the words in that state', async () => {
   await openScreen('/lists/hsk3-1', { prepare: learnWords(['ren2']) });
 
-  await press('filter-learned');
+  await pressButton('filter-learned');
 
   expect(screen.getAllByTestId(/^word-row-/)).toHaveLength(1);
   expect(screen.getByTestId('word-row-ren2')).toHaveTextContent(/Learned/);
@@ -65,7 +60,7 @@ test('a filter shows only the words in that state', async () => {
 test('Study this list adds the new words and keeps existing schedules', async () => {
   const { runtime } = await openScreen('/lists/hsk3-1', { prepare: learnWords(['ai4']) });
 
-  await press('study-list');
+  await pressButton('study-list');
 
   expect(screen.getByText('299 words added to study')).toBeOnTheScreen();
   expect(runtime.cards.store.getState().cardsByWordId.get('ai4').state).toBe('review');
@@ -74,19 +69,19 @@ test('Study this list adds the new words and keeps existing schedules', async ()
 test('a large list is added only after confirmation', async () => {
   const { runtime } = await openScreen('/lists/hsk3-4');
 
-  await press('study-list');
+  await pressButton('study-list');
   expect(countCards(runtime)).toBe(0);
 
-  await press('confirm');
+  await pressButton('confirm');
   expect(countCards(runtime)).toBe(1000);
 });
 
 test('a list in study opens practice for that list', async () => {
   await openScreen('/lists/hsk3-2');
-  await press('study-list');
+  await pressButton('study-list');
 
-  await press('practice-list');
-  await press('practice-list-quiz');
+  await pressButton('practice-list');
+  await pressButton('practice-list-quiz');
 
   expect(screen).toHavePathnameWithParams('/practice/session?mode=quiz&listId=hsk3-2');
 });
@@ -94,18 +89,18 @@ test('a list in study opens practice for that list', async () => {
 test('a list’s audio can be downloaded, and deleted in Settings', async () => {
   const { services } = await openScreen('/lists/hsk2-1');
 
-  await press('open-download');
-  await press('start-download');
+  await pressButton('open-download');
+  await pressButton('start-download');
   await screen.findByText(/audio is on your device/);
   expect(await services.audioCache.listKeys()).toEqual(
     expect.arrayContaining(['word-ai4', 'example-ai4-e1', 'word-zuo4']),
   );
 
-  await press('close-sheet');
+  await pressButton('close-sheet');
   act(() => router.push('/settings/offline-audio'));
   await advanceTime(100);
-  await press('clear-audio');
-  await press('confirm');
+  await pressButton('clear-audio');
+  await pressButton('confirm');
   expect(await services.audioCache.listKeys()).toEqual([]);
   expect(screen.getByTestId('no-offline-audio')).toBeOnTheScreen();
 });
@@ -115,10 +110,10 @@ test('a word opened from search is listed as recent', async () => {
   fireEvent.changeText(screen.getByTestId('search-input'), 'xue xiao');
   await advanceTime(100);
 
-  await press('word-row-xue2xiao4');
+  await pressButton('word-row-xue2xiao4');
   expect(screen).toHavePathname('/words/xue2xiao4');
-  await press('close-screen');
-  await press('clear-search');
+  await pressButton('close-screen');
+  await pressButton('clear-search');
 
   expect(screen.getByTestId('recent-words')).toHaveTextContent(/学校/);
 });
