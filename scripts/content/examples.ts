@@ -6,7 +6,7 @@ import type { TextToken } from '@/lib/text-token';
 
 import type { ContentFiles } from './output';
 import { alignPinyin, getHanCharacters, type AlignedSyllable } from './pinyin-alignment';
-import { identifier, localizedColumns, type ContentSource, type Located } from './table';
+import { createLocalizedColumns, identifier, type ContentSource, type Located } from './table';
 import type { WordRow } from './words';
 
 const exampleSchema = z.object({
@@ -14,7 +14,7 @@ const exampleSchema = z.object({
   word_id: identifier,
   hanzi: z.string().min(1),
   pinyin: z.string().min(1),
-  ...localizedColumns('translation'),
+  ...createLocalizedColumns('translation'),
 });
 
 export type ExampleRow = Located<z.infer<typeof exampleSchema>>;

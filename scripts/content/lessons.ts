@@ -8,9 +8,9 @@ import { createTokenizer } from './examples';
 import type { ContentFiles } from './output';
 import { alignPinyin } from './pinyin-alignment';
 import {
-  commaSeparated,
+  createListSchema,
+  createLocalizedColumns,
   identifier,
-  localizedColumns,
   type ContentSource,
   type Located,
 } from './table';
@@ -22,24 +22,24 @@ const FREE_LESSON_COUNT = 3;
 const PREVIEW_WORD_COUNT = 4;
 const LEVELS_WITH_NOTES: Hsk3Level[] = ['1', '2', '3'];
 
-const unitSchema = z.object({ unit_id: identifier, ...localizedColumns('title') });
+const unitSchema = z.object({ unit_id: identifier, ...createLocalizedColumns('title') });
 
 const lessonSchema = z.object({
   // The server stores at most 64 characters.
   lesson_id: identifier.max(64),
   unit_id: identifier,
   glyph: z.string().length(1),
-  word_ids: commaSeparated(identifier),
-  ...localizedColumns('title'),
+  word_ids: createListSchema(identifier),
+  ...createLocalizedColumns('title'),
 });
 
 const noteSchema = z.object({
   lesson_id: identifier,
   pattern: z.string().min(1),
-  ...localizedColumns('explanation'),
+  ...createLocalizedColumns('explanation'),
   hanzi: z.string().min(1),
   pinyin: z.string().min(1),
-  ...localizedColumns('translation'),
+  ...createLocalizedColumns('translation'),
 });
 
 type LessonRow = Located<z.infer<typeof lessonSchema>> & { level: Hsk3Level; isFree: boolean };

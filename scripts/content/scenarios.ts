@@ -2,13 +2,13 @@ import { z } from 'zod';
 
 import type { Scenario } from '@/data/dictionary/types';
 
-import { getLocalizedText, identifier, localizedColumns, type ContentSource } from './table';
+import { createLocalizedColumns, getLocalizedText, identifier, type ContentSource } from './table';
 
 const scenarioSchema = z.object({
   scenario_id: identifier,
   icon: identifier,
-  ...localizedColumns('title'),
-  ...localizedColumns('goal'),
+  ...createLocalizedColumns('title'),
+  ...createLocalizedColumns('goal'),
 });
 
 export function readScenarios(source: ContentSource): Scenario[] {

@@ -8,7 +8,7 @@ import type { Point, Stroke, StrokeShard } from '@/data/strokes/types';
 
 import type { ContentFiles } from './output';
 import { getHanCharacters } from './pinyin-alignment';
-import { commaSeparated, type ContentSource } from './table';
+import { createListSchema, type ContentSource } from './table';
 import type { WordRow } from './words';
 
 const PACKAGE_DIRECTORY = path.dirname(require.resolve('hanzi-writer-data/package.json'));
@@ -19,7 +19,7 @@ const SOURCE_TOP_EDGE = 900;
 const overrideSchema = z.object({
   character: z.string().length(1),
   /** The package's stroke numbers, from 1, in the correct order. */
-  stroke_order: commaSeparated(z.string().transform(Number)),
+  stroke_order: createListSchema(z.string().transform(Number)),
 });
 
 interface SourceCharacter {

@@ -71,7 +71,7 @@ export class ContentSource {
 
 export const identifier = z.string().regex(/^[a-z0-9-]+$/, 'must be lowercase ASCII');
 
-export function commaSeparated<Item>(item: z.ZodType<Item, string>) {
+export function createListSchema<Item>(item: z.ZodType<Item, string>) {
   return z
     .string()
     .transform((cell) => (cell === '' ? [] : cell.split(',').map((value) => value.trim())))
@@ -87,7 +87,7 @@ function isInScriptOf(language: Language, text: string): boolean {
 }
 
 /** Returns the schemas of the five columns `<prefix>_en` to `<prefix>_id`. */
-export function localizedColumns<Prefix extends string>(prefix: Prefix) {
+export function createLocalizedColumns<Prefix extends string>(prefix: Prefix) {
   const entries = LANGUAGES.map((language) => [
     `${prefix}_${language}`,
     z

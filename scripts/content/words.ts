@@ -13,9 +13,9 @@ import { LANGUAGES } from '@/lib/i18n/languages';
 import type { ContentFiles } from './output';
 import { alignPinyin } from './pinyin-alignment';
 import {
-  commaSeparated,
+  createListSchema,
+  createLocalizedColumns,
   identifier,
-  localizedColumns,
   type ContentSource,
   type Located,
 } from './table';
@@ -33,11 +33,11 @@ const wordSchema = z.object({
   pinyin_numbered: z.string().min(1),
   hsk2_level: z.enum(HSK2_LEVELS).or(emptyAsNull),
   hsk3_level: z.enum(HSK3_LEVELS).or(emptyAsNull),
-  part_of_speech: commaSeparated(z.enum(PARTS_OF_SPEECH)),
-  classifier_word_ids: commaSeparated(identifier),
-  topic_ids: commaSeparated(identifier),
+  part_of_speech: createListSchema(z.enum(PARTS_OF_SPEECH)),
+  classifier_word_ids: createListSchema(identifier),
+  topic_ids: createListSchema(identifier),
   subtopic_id: identifier,
-  ...localizedColumns('meaning'),
+  ...createLocalizedColumns('meaning'),
 });
 
 export type WordRow = Located<z.infer<typeof wordSchema>>;
