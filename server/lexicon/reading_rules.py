@@ -33,8 +33,8 @@ class ReadingRule:
 
     def matches(self, context: ReadingContext) -> bool:
         return bool(
-            _allows(self.previous_parts_of_speech, context.previous_parts_of_speech)
-            and _allows(self.next_parts_of_speech, context.next_parts_of_speech)
+            _matches_any(self.previous_parts_of_speech, context.previous_parts_of_speech)
+            and _matches_any(self.next_parts_of_speech, context.next_parts_of_speech)
             and self.after.match(context.text_after)
             and self.before.search(context.text_before)
         )
@@ -74,5 +74,5 @@ def _parse_rule(row: Mapping[str, str]) -> ReadingRule:
     )
 
 
-def _allows(expected: frozenset[str], actual: frozenset[str]) -> bool:
+def _matches_any(expected: frozenset[str], actual: frozenset[str]) -> bool:
     return not expected or not expected.isdisjoint(actual)

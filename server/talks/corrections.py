@@ -14,9 +14,13 @@ def find_changed_ranges(original: str, corrected: str) -> tuple[list[range], lis
     )
     changes = [opcode[1:] for opcode in matcher.get_opcodes() if opcode[0] != "equal"]
     return (
-        [_span_indexes(original_indexes[start:end]) for start, end, _, _ in changes if start < end],
         [
-            _span_indexes(corrected_indexes[start:end])
+            _get_index_range(original_indexes[start:end])
+            for start, end, _, _ in changes
+            if start < end
+        ],
+        [
+            _get_index_range(corrected_indexes[start:end])
             for _, _, start, end in changes
             if start < end
         ],
@@ -27,5 +31,5 @@ def _index_letters(text: str) -> list[int]:
     return [index for index, character in enumerate(text) if character.isalnum()]
 
 
-def _span_indexes(indexes: list[int]) -> range:
+def _get_index_range(indexes: list[int]) -> range:
     return range(indexes[0], indexes[-1] + 1)

@@ -11,7 +11,7 @@ from accounts.apple import AppleUnavailableError, get_apple_provider
 from accounts.encryption import encrypt_token
 from accounts.models import Language, User
 from accounts.sessions import create_session
-from accounts.tests.test_sign_in import authorize, redeem
+from accounts.tests.test_sign_in import authorize_user, redeem_code
 from dev.logins import create_test_user
 from progress.tests.driver import build_card, build_log, post_logs, put_cards
 from talks.tests.driver import TalkDriver
@@ -120,7 +120,9 @@ def test_signing_in_again_creates_a_new_account(guest_client, delete_account):
     user = create_test_user()
     delete_account(user)
 
-    session = redeem(guest_client, authorize(guest_client, sub=user.apple_sub)["code"]).json()
+    session = redeem_code(
+        guest_client, authorize_user(guest_client, sub=user.apple_sub)["code"]
+    ).json()
 
     assert session["userId"] != str(user.id)
 

@@ -45,17 +45,19 @@ def build_callback_fields(client, **claims):
     }
 
 
-def authorize(client, **claims):
+def authorize_user(client, **claims):
     """Returns the query of the redirect to the app."""
     return parse_query(post_callback(client, **build_callback_fields(client, **claims))["Location"])
 
 
-def redeem(client, code, verifier=VERIFIER):
+def redeem_code(client, code, verifier=VERIFIER):
     return client.post("/auth/apple", {"code": code, "codeVerifier": verifier})
 
 
 def test_sign_in_creates_an_account_and_a_session(guest_client):
-    session = redeem(guest_client, authorize(guest_client, email="a@example.com")["code"]).json()
+    session = redeem_code(
+        guest_client, authorize_user(guest_client, email="a@example.com")["code"]
+    ).json()
 
     profile = guest_client.get("/me", HTTP_AUTHORIZATION=f"Bearer {session['accessToken']}").json()
 
@@ -74,8 +76,8 @@ def test_callback_redirects_to_the_app_with_no_session_token(guest_client):
 
 
 def test_missing_email_keeps_the_stored_one(guest_client):
-    authorize(guest_client, email="a@example.com")
-    authorize(guest_client)
+    authorize_user(guest_client, email="a@example.com")
+    authorize_user(guest_client)
 
     assert User.objects.get().email == "a@example.com"
 
@@ -91,7 +93,7 @@ def test_missing_email_keeps_the_stored_one(guest_client):
     ],
 )
 def test_identity_token_with_a_wrong_claim_is_rejected(guest_client, claims):
-    assert authorize(guest_client, **claims)["error"] == "sign_in_failed"
+    assert authorize_user(guest_client, **claims)["error"] == "sign_in_failed"
     assert not User.objects.exists()
 
 
@@ -137,7 +139,7 @@ def test_apple_outage_returns_to_the_app(guest_client, monkeypatch):
     failing_client = httpx.Client(base_url="http://apple.invalid", transport=transport)
     monkeypatch.setattr(get_apple_provider(), "http_client", failing_client)
 
-    assert authorize(guest_client)["error"] == "apple_unavailable"
+    assert authorize_user(guest_client)["error"] == "apple_unavailable"
 
 
 def test_unreachable_key_server_is_an_outage_not_a_rejection():
@@ -150,33 +152,33 @@ def test_unreachable_key_server_is_an_outage_not_a_rejection():
 
 
 def test_code_needs_the_verifier(guest_client):
-    code = authorize(guest_client)["code"]
+    code = authorize_user(guest_client)["code"]
 
-    assert redeem(guest_client, code, verifier="w" * 43).status_code == 400
-    assert redeem(guest_client, code).status_code == 200
+    assert redeem_code(guest_client, code, verifier="w" * 43).status_code == 400
+    assert redeem_code(guest_client, code).status_code == 200
 
 
 def test_code_is_single_use(guest_client):
-    code = authorize(guest_client)["code"]
+    code = authorize_user(guest_client)["code"]
 
-    assert [redeem(guest_client, code).status_code for _ in range(2)] == [200, 400]
+    assert [redeem_code(guest_client, code).status_code for _ in range(2)] == [200, 400]
 
 
 def test_code_expires(guest_client, clock):
-    code = authorize(guest_client)["code"]
+    code = authorize_user(guest_client)["code"]
     clock.move_to(timezone.now() + timedelta(minutes=3))
 
-    assert redeem(guest_client, code).status_code == 400
+    assert redeem_code(guest_client, code).status_code == 400
 
 
 def test_deactivated_account_gets_no_session(guest_client):
     User.objects.create(apple_sub="apple-1", is_active=False)
 
-    assert redeem(guest_client, authorize(guest_client)["code"]).status_code == 400
+    assert redeem_code(guest_client, authorize_user(guest_client)["code"]).status_code == 400
 
 
 def test_apple_refresh_token_is_stored_encrypted_and_can_be_revoked(guest_client):
-    authorize(guest_client)
+    authorize_user(guest_client)
     user = User.objects.get()
     refresh_token = decrypt_token(user.encrypted_apple_refresh_token)
     assert refresh_token not in user.encrypted_apple_refresh_token
@@ -229,4 +231,4 @@ def test_fake_apple_page_signs_in_on_the_host_that_was_reached(guest_client):
     code = parse_query(post_callback(guest_client, **fields)["Location"])["code"]
 
     assert "New learner" in first_form
-    assert redeem(guest_client, code).status_code == 200
+    assert redeem_code(guest_client, code).status_code == 200

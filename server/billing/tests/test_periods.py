@@ -7,7 +7,7 @@ from hypothesis import strategies as st
 from billing.periods import calculate_allowance_period
 
 
-def parse(text):
+def parse_utc_time(text):
     return datetime.fromisoformat(text).replace(tzinfo=UTC)
 
 
@@ -22,14 +22,19 @@ def parse(text):
     ],
 )
 def test_period_is_counted_from_the_purchase_and_clamped(now, expected_start, expected_end):
-    period = calculate_allowance_period(purchased_at=parse("2027-01-31T10:00"), now=parse(now))
+    period = calculate_allowance_period(
+        purchased_at=parse_utc_time("2027-01-31T10:00"), now=parse_utc_time(now)
+    )
 
-    assert (period.start, period.end) == (parse(expected_start), parse(expected_end))
+    assert (period.start, period.end) == (
+        parse_utc_time(expected_start),
+        parse_utc_time(expected_end),
+    )
 
 
 @given(
     st.timedeltas(timedelta(), timedelta(days=2000)).map(
-        lambda offset: parse("2027-01-01") + offset
+        lambda offset: parse_utc_time("2027-01-01") + offset
     ),
     st.timedeltas(timedelta(), timedelta(days=2000)),
 )
