@@ -1,4 +1,4 @@
-/** The spec's in-memory server: the real routes with canned responses and no business rules. */
+/** An in-memory server: the real routes with canned responses and no business rules. */
 import type { ErrorBody } from '@/lib/api/errors';
 import type { ApiTransport, SocketListeners } from '@/lib/services/types';
 
