@@ -13,7 +13,7 @@ import { MAXIMUM_QUERY_LENGTH } from '../../logic/search';
 import { findWordsWithCharacter, selectByReading, splitIntoWords } from '../../logic/word-lookup';
 import { WordRow } from '../WordRow';
 import { StudyButton } from './StudyButton';
-import { WordSummary } from './WordSummary';
+import { WordOverview } from './WordOverview';
 
 type MeaningParams = { text?: string; pinyin?: string; wordId?: string };
 
@@ -26,7 +26,7 @@ function WordMeaning({ word }: { word: Word }) {
   const { t } = useTranslation();
   return (
     <>
-      <WordSummary word={word} />
+      <WordOverview word={word} />
       <View style={layoutStyles.actions}>
         <StudyButton wordId={word.id} />
         <Button

@@ -10,7 +10,7 @@ import { useNounsByClassifier } from '../../data/use-word-index';
 import { ExampleSentence } from '../ExampleSentence';
 import { SharedCharacterWords, WordSection } from './RelatedWords';
 import { StudyButton } from './StudyButton';
-import { WordSummary } from './WordSummary';
+import { WordOverview } from './WordOverview';
 import { StrokeOrder } from '../strokes/StrokeOrder';
 
 /** Tone practice assesses words of at most this many syllables. */
@@ -53,7 +53,7 @@ function WordView({ word }: { word: Word }) {
       contentStyle={styles.content}
       testID="word-screen"
     >
-      <WordSummary word={word} />
+      <WordOverview word={word} />
       <StrokeOrder text={word.simplified} action={writeButton} />
       {examples.length > 0 && (
         <SectionTitle title={t('vocabulary.word.examples', { count: examples.length })} />

@@ -46,7 +46,7 @@ function WordBadges({ word }: { word: Word }) {
 }
 
 /** A word's characters, reading, audio, meaning and facts. */
-export function WordSummary({ word }: { word: Word }) {
+export function WordOverview({ word }: { word: Word }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const hanVietReading = useHanVietReading(word.id);
