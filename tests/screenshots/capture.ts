@@ -43,8 +43,10 @@ function scaleText(page: Page, scale: number) {
 async function applyVariant(app: AppDriver, variant: string) {
   const [language, mode] = variant.split('.');
   await app.page.setViewportSize(mode === 'small' ? SMALL_VIEWPORT : STANDARD_VIEWPORT);
-  await app.page.emulateMedia({ colorScheme: mode === 'dark' ? 'dark' : 'light' });
-  await app.updateSettings({ interfaceLanguage: language, meaningLanguage: language });
+  const appearance = mode === 'dark' ? 'dark' : 'light';
+  await app.page.emulateMedia({ colorScheme: appearance });
+  // The app can miss an emulated `prefers-color-scheme` change, so `appearance` is set too.
+  await app.updateSettings({ interfaceLanguage: language, meaningLanguage: language, appearance });
   await app.page.waitForTimeout(SETTLE_DELAY_MS);
   await scaleText(app.page, mode === 'large-text' ? LARGE_TEXT_SCALE : 1);
 }
