@@ -54,7 +54,7 @@ function Evidence({ answer, level }: { answer: Answer; level: AnswerLevel }) {
           label={t(`talk.level.${direction}`, { change: formatLevel(Math.abs(level.change ?? 0)) })}
         />
       </Row>
-      <View>
+      <View style={styles.answer}>
         <Text variant="overline" color="textSecondary">
           {t('talk.level.yourAnswer')}
         </Text>
@@ -109,6 +109,7 @@ export function LevelEvidenceSheet({ answer, onClose }: LevelEvidenceSheetProps)
 }
 
 const styles = StyleSheet.create({
+  answer: { gap: spacing.xs, marginHorizontal: spacing.xs },
   evidenceRow: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
   evidence: { flex: 1 },
 });
