@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Grid, Icon, Text, Touchable } from '@/components';
 import type { Word } from '@/data/dictionary';
 import type { QuizQuestion } from '@/data/quiz/questions';
-import { radii, shadows, spacing, useColors } from '@/lib/theme';
+import { MINIMUM_TARGET_SIZE, radii, shadows, spacing, useColors } from '@/lib/theme';
 
 import { FittedHanzi } from '../FittedHanzi';
+
+/** Below this window height, options shrink so that all four fit above the footer. */
+const COMPACT_WINDOW_HEIGHT = 700;
 
 const appearances = {
   idle: { fill: 'surface', border: 'transparent', label: 'text', icon: null },
@@ -29,6 +32,7 @@ interface OptionProps {
 function Option({ word, showsMeaning, status, isSelected, onPress }: OptionProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const { fill, border, label, icon } = appearances[status];
   const text = showsMeaning ? word.meaning : word.simplified;
   const isMarked = status === 'correct' || status === 'incorrect';
@@ -43,6 +47,7 @@ function Option({ word, showsMeaning, status, isSelected, onPress }: OptionProps
       style={[
         styles.option,
         showsMeaning ? styles.row : styles.tile,
+        isCompact && (showsMeaning ? styles.compactRow : styles.compactTile),
         { backgroundColor: colors[fill], borderColor: colors[border] },
       ]}
     >
@@ -108,6 +113,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   tile: { flexGrow: 1, minHeight: 100, justifyContent: 'center', padding: spacing.sm },
+  compactRow: { minHeight: MINIMUM_TARGET_SIZE },
+  compactTile: { minHeight: 64 },
   meaning: { flex: 1 },
   rowIcon: { width: 20 },
   tileIcon: { position: 'absolute', top: spacing.sm, right: spacing.sm },
