@@ -92,6 +92,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surfaceMuted,
   },
   word: {
+    flexGrow: 1,
     alignItems: 'center',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
