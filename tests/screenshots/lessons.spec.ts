@@ -62,6 +62,7 @@ test('a lesson', async ({ app, capture }) => {
   await playUntil(app, 'retry-badge');
   await capture('lesson-retry');
   await playUntil(app, 'lesson-summary');
+  await expect(app.get('finish-lesson')).toBeEnabled();
   await capture('lesson-summary');
   await app.tap('finish-lesson');
   await capture('lessons-in-progress');

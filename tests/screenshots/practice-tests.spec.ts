@@ -79,7 +79,12 @@ test('a practice test without audio', async ({ app, capture }) => {
   const downloadPromise = new Promise((resolve) => (resolveDownload = resolve));
   await app.page.route('**/media/audio/*', (route) => downloadPromise.then(() => route.abort()));
   await app.tap('start-test');
-  await capture('tests-downloading');
+  await capture('tests-downloading', {
+    // The download times out before the last variant.
+    async prepare() {
+      if (await app.get('audio-failed').isVisible()) await app.tap('start-test');
+    },
+  });
   resolveDownload();
   await expect(app.get('audio-failed')).toBeVisible();
   await capture('tests-audio-failed');
