@@ -34,6 +34,8 @@ _DECODER_OPTIONS = {
 _PEAK_AMPLITUDE = 20_000
 _PADDING_SAMPLES = SAMPLE_RATE // 5
 _DITHER_AMPLITUDE = 10
+_SPEECH_PEAK_RATIO = 0.01
+_TRIM_MARGIN_SAMPLES = SAMPLE_RATE
 _START_STATE, _FINAL_STATE, _LOOP_STATE = range(3)
 _GRAMMAR_NAME = "answers"
 
@@ -97,9 +99,17 @@ def _build_transitions(branches: Mapping[Syllables, float]) -> list[GrammarTrans
     return transitions
 
 
+def _trim_silence(waveform: NDArray[np.float64]) -> NDArray[np.float64]:
+    """Remove long pauses at both ends, which skew the decoder's cepstral mean normalization."""
+    amplitudes = np.abs(waveform)
+    loud_indices = np.flatnonzero(amplitudes >= amplitudes.max() * _SPEECH_PEAK_RATIO)
+    start = max(loud_indices[0] - _TRIM_MARGIN_SAMPLES, 0)
+    return waveform[start : loud_indices[-1] + _TRIM_MARGIN_SAMPLES]
+
+
 def _prepare_samples(samples: NDArray[np.int16]) -> NDArray[np.int16]:
     """Normalize the peak, pad, and add seeded noise, since the model knows no digital silence."""
-    waveform = samples.astype(np.float64)
+    waveform = _trim_silence(samples.astype(np.float64))
     padded = np.pad(waveform * _PEAK_AMPLITUDE / np.abs(waveform).max(), _PADDING_SAMPLES)
     dither = np.random.default_rng(0).normal(0, _DITHER_AMPLITUDE, len(padded))
     return (padded + dither).astype(np.int16)

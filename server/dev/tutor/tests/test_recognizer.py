@@ -44,6 +44,12 @@ def test_quiet_answer_between_pauses_is_recognized():
     assert transcribe_clip(Clip(samples=samples)) == "我要两碗米饭。"
 
 
+def test_answer_between_long_pauses_is_recognized():
+    samples = np.pad(synthesize_clip("我们三个人。").samples, 4 * SAMPLE_RATE)
+
+    assert transcribe_clip(Clip(samples=samples), 0) == "我们三个人。"
+
+
 def test_clip_longer_than_the_limit_is_not_understood():
     samples = np.pad(
         synthesize_clip("我要两碗米饭。").samples, (0, MAX_MATCH_SECONDS * SAMPLE_RATE)
