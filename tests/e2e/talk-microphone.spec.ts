@@ -9,7 +9,24 @@ import { expect, test } from '../browser/fixtures';
 import { endTalk, startTalk } from '../browser/talk-steps';
 
 const SPOKEN_ANSWER = '我们三个人。';
-const HOLD_DURATION_MS = 4000;
+/** Chromium plays the file from `getUserMedia` on, and a busy machine starts recording later. */
+const LEADING_SILENCE_SECONDS = 3;
+const HOLD_DURATION_MS = 8000;
+
+function prependSilence(wav: Buffer, seconds: number): Buffer {
+  const sizeOffset = wav.indexOf('data') + 4;
+  const samplesOffset = sizeOffset + 4;
+  const bytesPerSecond = wav.readUInt32LE(28);
+  const silence = Buffer.alloc(bytesPerSecond * seconds);
+  const padded = Buffer.concat([
+    wav.subarray(0, samplesOffset),
+    silence,
+    wav.subarray(samplesOffset),
+  ]);
+  padded.writeUInt32LE(padded.length - 8, 4);
+  padded.writeUInt32LE(padded.length - samplesOffset, sizeOffset);
+  return padded;
+}
 
 test('a learner signs in, speaks into the microphone, hears the reply and gets a recap', async ({
   request,
@@ -22,7 +39,7 @@ test('a learner signs in, speaks into the microphone, hears the reply and gets a
     params: { text: SPOKEN_ANSWER },
   });
   mkdirSync(path.dirname(clipPath), { recursive: true });
-  writeFileSync(clipPath, await clip.body());
+  writeFileSync(clipPath, prependSilence(await clip.body(), LEADING_SILENCE_SECONDS));
   const browser = await chromium.launch({
     ...launchOptions,
     args: [
