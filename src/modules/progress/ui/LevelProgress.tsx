@@ -16,12 +16,12 @@ import { useCards } from '@/data/cards';
 import { catalog, useListWordIds } from '@/data/dictionary';
 import { useFormatters, useInterfaceLanguage } from '@/lib/i18n';
 import { openList } from '@/lib/navigation';
-import { getAccentByIndex, spacing } from '@/lib/theme';
-import { calculateListProgress } from '@/modules/vocabulary';
+import { spacing } from '@/lib/theme';
+import { calculateListProgress, getListAccent } from '@/modules/vocabulary';
 
 const STANDARDS = [
-  { value: 'hsk3', label: 'HSK 3.0' },
   { value: 'hsk2', label: 'HSK 2.0' },
+  { value: 'hsk3', label: 'HSK 3.0' },
 ] as const;
 
 export function LevelProgress() {
@@ -38,7 +38,8 @@ export function LevelProgress() {
     <>
       <SegmentedControl segments={STANDARDS} selectedValue={standard} onChange={setStandard} />
       <RowGroup>
-        {lists.map(({ id, glyph, title, wordCount }, index) => {
+        {lists.map((list) => {
+          const { id, glyph, title, wordCount } = list;
           const wordIds = wordIdsByListId[id] ?? [];
           const { learnedCount, learnedShare } = calculateListProgress(wordIds, cards);
           const spokenCount = wordIds.filter((wordId) => spokenWordIds.has(wordId)).length;
@@ -49,7 +50,7 @@ export function LevelProgress() {
               testID={`level-${id}`}
               style={styles.level}
             >
-              <IconTile glyph={glyph} accent={getAccentByIndex(index)} />
+              <IconTile glyph={glyph} accent={getListAccent(list)} />
               <View style={styles.details}>
                 <Row justify="space-between">
                   <Text variant="cardTitle">{title[language]}</Text>
