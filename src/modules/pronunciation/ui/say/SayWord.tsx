@@ -59,7 +59,9 @@ export function SayWord({ word, header, isOnlyWord, onFinish }: SayWordProps) {
       }
     >
       <View testID={`tones-word-${word.id}`} style={isCompact && styles.compactWord}>
-        <FittedHanzi text={word.simplified} maximumSize={isCompact ? 40 : 72} widthRatio={0.7} />
+        <View style={styles.hanzi}>
+          <FittedHanzi text={word.simplified} maximumSize={isCompact ? 40 : 72} widthRatio={0.7} />
+        </View>
         <View style={styles.details}>
           <Row gap="sm" justify="center">
             <PinyinText word={word} size={22} />
@@ -87,5 +89,6 @@ export function SayWord({ word, header, isOnlyWord, onFinish }: SayWordProps) {
 
 const styles = StyleSheet.create({
   compactWord: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
+  hanzi: { flexShrink: 0 },
   details: { flexShrink: 1 },
 });
