@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { createStyles, MINIMUM_TARGET_SIZE, radii, spacing } from '@/lib/theme';
@@ -48,10 +48,13 @@ interface ChipRowProps {
 export function ChipRow({ children, isAtEnd = false }: ChipRowProps) {
   const styles = useStyles();
   const scrollerRef = useRef<ScrollView>(null);
-  const revealEnd = useCallback(() => {
+  function revealEnd(): void {
     if (isAtEnd) scrollerRef.current?.scrollToEnd();
+  }
+  useEffect(() => {
+    if (isAtEnd) scrollerRef.current?.scrollToEnd();
+    else scrollerRef.current?.scrollTo({ x: 0 });
   }, [isAtEnd]);
-  useEffect(revealEnd, [revealEnd]);
   return (
     <ScrollView
       ref={scrollerRef}

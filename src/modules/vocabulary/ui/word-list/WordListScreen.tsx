@@ -129,7 +129,7 @@ function WordListView({ list }: { list: WordList }) {
         </View>
         <AudioDownloadButton listId={list.id} wordIds={wordIds} />
       </Row>
-      <ChipRow>
+      <ChipRow isAtEnd={WORD_FILTERS.indexOf(filter) > WORD_FILTERS.length / 2}>
         {WORD_FILTERS.map((value) => (
           <Chip
             key={value}
