@@ -30,7 +30,7 @@ test('settings of an account', async ({ app, capture }) => {
   await expect(app.get('sync-status')).toContainText('Everything is synced');
   await capture('settings-account');
 
-  await app.page.route('**/sync/state', (route) => route.abort());
+  await app.page.route('**/sync/*', (route) => route.abort());
   await app.navigate('/words/dian4nao3');
   await app.tap('add-word');
   await app.tap('close-screen');
