@@ -11,7 +11,7 @@ import { useSettings } from '@/lib/settings';
 const MAXIMUM_UNCONFIRMED_COUNT = 500;
 
 const PRACTICE_MODES = [
-  { mode: 'flashcard', icon: 'layers', accent: 'primary' },
+  { mode: 'flashcard', icon: 'copy', accent: 'primary' },
   { mode: 'quiz', icon: 'check-square', accent: 'info' },
 ] as const;
 
