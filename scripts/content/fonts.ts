@@ -36,7 +36,8 @@ export async function buildFonts(contentCharacters: string): Promise<Map<string,
   const charactersByScript: Record<Script, string> = {
     // Latin with pinyin and Vietnamese marks, punctuation, currency signs, arrows and operators.
     latin: expandRanges([0x20, 0x36f], [0x1e00, 0x1eff], [0x2000, 0x20bf], [0x2190, 0x2265]),
-    thai: expandRanges([0x20, 0x20], [0xe00, 0xe7f]),
+    // Includes ASCII, since the search field shows pinyin input in its placeholder's font.
+    thai: expandRanges([0x20, 0x7e], [0xe00, 0xe7f]),
     han:
       expandRanges([0x3000, 0x303f], [0xff00, 0xff65]) +
       getCommonHanCharacters() +
