@@ -47,9 +47,12 @@ export function RubyText({
 
   function renderCharacter(character: string, index: number) {
     const highlight = highlights.find(({ start, end }) => index >= start && index < end);
-    const fill = highlight?.background && { backgroundColor: colors[highlight.background] };
+    const fill = highlight?.background && [
+      styles.filled,
+      { backgroundColor: colors[highlight.background] },
+    ];
     return (
-      <View key={index} style={[styles.character, fill]}>
+      <View key={index} style={fill}>
         <Text size={size} weight={highlight ? 700 : 400} color={highlight?.color ?? color}>
           {character}
         </Text>
@@ -97,5 +100,5 @@ const styles = StyleSheet.create({
   token: { alignItems: 'center', flexShrink: 1 },
   spacedToken: { paddingHorizontal: 2 },
   characters: { flexDirection: 'row', flexWrap: 'wrap' },
-  character: { borderRadius: 5 },
+  filled: { paddingHorizontal: 3, borderRadius: 5 },
 });
