@@ -23,6 +23,9 @@ export interface HoldToRecord {
   isRecording: boolean;
   /** True from a press until its clip has been delivered or discarded. */
   isBusy: boolean;
+  /** True while the finger is far enough up that the recording will be discarded. */
+  isCancelling: boolean;
+  setIsCancelling: (isCancelling: boolean) => void;
   startRecording: () => void;
   sendRecording: () => void;
   cancelRecording: () => void;
@@ -39,6 +42,7 @@ export function useHoldToRecord({
   const { useRecorder, microphonePermission } = services;
   const recorder = useRecorder();
   const [isRecording, setIsRecording] = useState(false);
+  const [isCancelling, setIsCancelling] = useState(false);
   const [openPressCount, setOpenPressCount] = useState(0);
   /** Ends the current press; the argument says whether to send its clip. */
   const endPressRef = useRef<((shouldSend: boolean) => void) | null>(null);
@@ -68,6 +72,7 @@ export function useHoldToRecord({
     stopAudio(services);
     triggerHaptic('impact');
     setIsRecording(true);
+    setIsCancelling(false);
     setOpenPressCount((count) => count + 1);
     const pressEnd = new Promise<boolean>((resolve) => (endPressRef.current = resolve));
     queueRef.current = queueRef.current
@@ -81,7 +86,7 @@ export function useHoldToRecord({
   }
 
   function endPress(shouldSend: boolean): void {
-    endPressRef.current?.(shouldSend);
+    endPressRef.current?.(shouldSend && !isCancelling);
     endPressRef.current = null;
     setIsRecording(false);
   }
@@ -103,6 +108,8 @@ export function useHoldToRecord({
   return {
     isRecording,
     isBusy: openPressCount > 0,
+    isCancelling: isRecording && isCancelling,
+    setIsCancelling,
     startRecording,
     sendRecording: () => endPress(true),
     cancelRecording: () => endPress(false),

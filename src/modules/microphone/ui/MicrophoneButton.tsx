@@ -20,21 +20,13 @@ const BUTTON_SIZE = 80;
 interface MicrophoneButtonProps {
   recording: HoldToRecord;
   isDisabled?: boolean;
-  /** True while the finger is far enough up that releasing it cancels. */
-  isCancelling: boolean;
-  onCancellingChange: (isCancelling: boolean) => void;
 }
 
 /** Hold to record, release to send, slide up to cancel. A screen reader taps to start and stop. */
-export function MicrophoneButton({
-  recording,
-  isDisabled = false,
-  isCancelling,
-  onCancellingChange,
-}: MicrophoneButtonProps) {
+export function MicrophoneButton({ recording, isDisabled = false }: MicrophoneButtonProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { isRecording, startRecording, sendRecording, cancelRecording } = recording;
+  const { isRecording, isCancelling, startRecording, sendRecording, cancelRecording } = recording;
   const pressStartYRef = useRef(0);
   const haloScale = useSharedValue(1);
   const haloStyle = useAnimatedStyle(() => ({ transform: [{ scale: haloScale.get() }] }));
@@ -53,7 +45,6 @@ export function MicrophoneButton({
   }
 
   function handlePressEnd(shouldCancel: boolean): void {
-    onCancellingChange(false);
     if (shouldCancel) cancelRecording();
     else sendRecording();
   }
@@ -77,7 +68,7 @@ export function MicrophoneButton({
       onStartShouldSetResponder={() => !isDisabled}
       onResponderTerminationRequest={() => false}
       onResponderGrant={handlePressStart}
-      onResponderMove={(event) => onCancellingChange(isInCancelZone(event))}
+      onResponderMove={(event) => recording.setIsCancelling(isInCancelZone(event))}
       onResponderRelease={(event) => handlePressEnd(isInCancelZone(event))}
       onResponderTerminate={() => handlePressEnd(true)}
       testID="microphone-button"

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -60,7 +60,7 @@ export function RecordingControls({
 }: RecordingControlsProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const [isCancelling, setIsCancelling] = useState(false);
+  const { isCancelling } = recording;
   const { isRecording } = recording;
   const nextLabel = t(status === 'assessed' ? 'pronunciation.say.next' : 'pronunciation.skip');
   const finishLabel = isOnlyWord ? t('common.done') : nextLabel;
@@ -79,8 +79,6 @@ export function RecordingControls({
         <MicrophoneButton
           recording={recording}
           isDisabled={!isRecording && (!isOnline || status === 'pending')}
-          isCancelling={isCancelling}
-          onCancellingChange={setIsCancelling}
         />
         <View style={styles.side}>
           {!isRecording && (

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -45,7 +45,7 @@ export function SpeakingPanel({ phase, recording, children }: SpeakingPanelProps
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [isCancelling, setIsCancelling] = useState(false);
+  const { isCancelling } = recording;
   const releaseHint = isCancelling ? 'microphone.releaseToCancel' : 'microphone.releaseToSend';
 
   return (
@@ -66,12 +66,7 @@ export function SpeakingPanel({ phase, recording, children }: SpeakingPanelProps
           label={t('talk.englishHelp')}
           testID="toggle-english-help"
         />
-        <MicrophoneButton
-          recording={recording}
-          isDisabled={!canRecord(phase)}
-          isCancelling={isCancelling}
-          onCancellingChange={setIsCancelling}
-        />
+        <MicrophoneButton recording={recording} isDisabled={!canRecord(phase)} />
         <SettingToggle setting="isPinyinShown" label={t('talk.pinyin')} testID="toggle-pinyin" />
       </Row>
       <Text variant="caption" weight={500} color="textSecondary" align="center">
