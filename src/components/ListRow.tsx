@@ -71,40 +71,29 @@ export function ListRow({
 
 interface ChoiceRowProps {
   label: string;
-  description?: string;
   detail?: string;
   isSelected: boolean;
   onPress: () => void;
-  /** `radio` for one choice of a set, `checkbox` when several can be chosen. */
-  role?: 'radio' | 'checkbox';
   testID?: string;
 }
 
-export function ChoiceRow({
-  label,
-  description,
-  detail,
-  isSelected,
-  role = 'radio',
-  ...props
-}: ChoiceRowProps) {
+export function ChoiceRow({ label, detail, isSelected, ...props }: ChoiceRowProps) {
   const styles = useStyles();
-  const shape = role === 'radio' ? 'circle' : 'square';
   return (
     <Touchable
       {...props}
-      role={role}
+      role="radio"
       aria-checked={isSelected}
-      style={[styles.row, styles.choice, isSelected && role === 'radio' && styles.selected]}
+      style={[styles.row, styles.choice, isSelected && styles.selected]}
     >
-      <RowLabels label={label} description={description} />
+      <RowLabels label={label} />
       {detail && (
         <Text variant="secondary" color="textSecondary" align="right" style={styles.value}>
           {detail}
         </Text>
       )}
       <Icon
-        name={isSelected ? `check-${shape}` : shape}
+        name={isSelected ? 'check-circle' : 'circle'}
         size={22}
         color={isSelected ? 'primary' : 'borderStrong'}
       />

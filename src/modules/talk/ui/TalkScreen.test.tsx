@@ -139,6 +139,16 @@ describe('speaking', () => {
     expect(countRequests(api, TURNS_ROUTE)).toBe(1);
   });
 
+  test('a recording that reaches the limit while slid up is discarded', async () => {
+    const { api } = await openTalk();
+
+    fireMicrophoneEvent('onResponderGrant');
+    fireMicrophoneEvent('onResponderMove', 550);
+    await advanceTime(59_500);
+
+    expect(countRequests(api, TURNS_ROUTE)).toBe(0);
+  });
+
   test('a screen reader starts and stops a recording with two taps', async () => {
     const { api } = await openTalk();
 
@@ -354,7 +364,7 @@ describe('the recap', () => {
     await advanceTime(1000);
     await press('add-recap-words');
 
-    await press('recap-word-wo3');
+    await press('word-row-wo3');
     await press('add-chosen-words');
 
     expect([...runtime.cards.store.getState().cardsByWordId.keys()]).toEqual([

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PinyinText, Row, Text, Touchable } from '@/components';
+import { Icon, PinyinText, Row, Text, Touchable } from '@/components';
 import type { Word } from '@/data/dictionary';
 import { openWord } from '@/lib/navigation';
 import { spacing } from '@/lib/theme';
@@ -14,6 +14,8 @@ interface WordRowProps {
   detail?: ReactNode;
   /** Replaces the default, which opens the word. */
   onPress?: () => void;
+  /** Makes the row a checkbox. */
+  isChecked?: boolean;
 }
 
 const HANZI_COLUMN_WIDTH = 60;
@@ -32,9 +34,11 @@ function breakIntoLines(simplified: string): string {
 }
 
 /** A word's characters, pinyin and meaning, for a `RowGroup` or a list. */
-export function WordRow({ word, accessory, detail, onPress }: WordRowProps) {
+export function WordRow({ word, accessory, detail, onPress, isChecked }: WordRowProps) {
   return (
     <Touchable
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-checked={isChecked}
       onPress={onPress ?? (() => openWord(word.id))}
       testID={`word-row-${word.id}`}
       style={styles.row}
@@ -56,6 +60,13 @@ export function WordRow({ word, accessory, detail, onPress }: WordRowProps) {
         </Text>
         {detail}
       </View>
+      {isChecked !== undefined && (
+        <Icon
+          name={isChecked ? 'check-square' : 'square'}
+          size={22}
+          color={isChecked ? 'primary' : 'borderStrong'}
+        />
+      )}
     </Touchable>
   );
 }

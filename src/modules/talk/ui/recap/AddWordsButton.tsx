@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, ChoiceRow, Row, RowGroup, Sheet, Text } from '@/components';
+import { Button, Chip, Row, RowGroup, Sheet, Text } from '@/components';
 import { useAddWords, useCards } from '@/data/cards';
 import { getWords, useDictionary, type Word } from '@/data/dictionary';
 import { closeScreen } from '@/lib/navigation';
+import { WordRow } from '@/modules/vocabulary';
 
 function WordChoiceSheet({ words, onClose }: { words: Word[]; onClose: () => void }) {
   const { t } = useTranslation();
@@ -45,14 +46,11 @@ function WordChoiceSheet({ words, onClose }: { words: Word[]; onClose: () => voi
       </Row>
       <RowGroup>
         {words.map((word) => (
-          <ChoiceRow
+          <WordRow
             key={word.id}
-            role="checkbox"
-            label={`${word.simplified}  ${word.pinyin}`}
-            description={word.meaning}
-            isSelected={chosenIds.includes(word.id)}
+            word={word}
+            isChecked={chosenIds.includes(word.id)}
             onPress={() => toggleWord(word.id)}
-            testID={`recap-word-${word.id}`}
           />
         ))}
       </RowGroup>
