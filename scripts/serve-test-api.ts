@@ -2,11 +2,11 @@
 import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 
-import { SERVER_URL } from '../tests/browser/environment';
 import { DEV_SERVER_ENVIRONMENT, getTestDatabaseUrl, prepareDevDatabase } from './lib/dev-server';
 import { loadEnvironmentFile } from './lib/environment-file';
 import { SERVER_DIRECTORY } from './lib/paths';
 import { findServerTool } from './lib/prerequisites';
+import { SERVER_URL } from '../tests/browser/environment';
 
 loadEnvironmentFile();
 const environment = {

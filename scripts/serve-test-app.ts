@@ -2,9 +2,9 @@
 import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 
-import { APP_URL } from '../tests/browser/environment';
 import { runExpo } from './lib/expo';
 import { ROOT_DIRECTORY } from './lib/paths';
+import { APP_URL } from '../tests/browser/environment';
 
 const outputDirectory = path.join(ROOT_DIRECTORY, 'dev', 'dist');
 

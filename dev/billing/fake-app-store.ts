@@ -1,9 +1,9 @@
 /** Apple's side of a purchase. The dev server signs its payloads with a generated certificate. */
-import { getProductId, type Plan } from '@/lib/services/billing';
-import type { ApiTransport } from '@/lib/services/types';
 import dayjs from 'dayjs';
 import { randomUUID } from 'expo-crypto';
 
+import { getProductId, type Plan } from '@/lib/services/billing';
+import type { ApiTransport } from '@/lib/services/types';
 
 import type { FakeOrder, FakeTransaction } from './types';
 

@@ -1,7 +1,8 @@
+import dayjs from 'dayjs';
+
 import { convertToDate } from '@/lib/calendar-day';
 import type { Reminders, TimePickerProps } from '@/lib/services';
 import { fontFamilies, MINIMUM_TARGET_SIZE, useColors, useScheme } from '@/lib/theme';
-import dayjs from 'dayjs';
 
 function BrowserTimePicker({ time, label, onChange }: TimePickerProps) {
   const colors = useColors();

@@ -1,7 +1,7 @@
+import { focusManager } from '@tanstack/react-query';
 
 import { ChoiceRow, ListRow, RowGroup } from '@/components';
 import { showToast } from '@/lib/toast';
-import { focusManager } from '@tanstack/react-query';
 
 import type { FakeAppStore } from '../billing/fake-app-store';
 import { completeOrder, isActiveTransaction } from '../billing/fake-billing';

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { STORAGE_KEYS } from '../../dev/browser/storage-keys';
 import { SERVER_URL } from './environment';
+import { STORAGE_KEYS } from '../../dev/browser/storage-keys';
 
 /** Drives one instance of the app, which talks to the real server with dev settings. */
 export class AppDriver {

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 
+import type { AppDriver } from './app-driver';
 import { getShardName } from '../../src/data/strokes/loaders';
 import { GRID_SIZE } from '../../src/data/strokes/types';
 import { readContent } from '../support/read-content';
-import type { AppDriver } from './app-driver';
 
 export async function readMedians(character: string) {
   const shard = JSON.parse(await readContent(getShardName(character)));

@@ -1,5 +1,5 @@
-import { drawLines, readMedians } from '../browser/handwriting-steps';
 import { test } from './capture';
+import { drawLines, readMedians } from '../browser/handwriting-steps';
 
 test('handwriting', async ({ app, capture }) => {
   const medians = await readMedians('电');

@@ -1,5 +1,5 @@
-import { endTalk, sayAnswer, startTalk } from '../browser/talk-steps';
 import { expect, test } from './capture';
+import { endTalk, sayAnswer, startTalk } from '../browser/talk-steps';
 
 const PLUS_ACCOUNT = { tier: 'plus', spokenLevel: 2, trialUsed: true };
 

@@ -11,9 +11,9 @@ import { closeScreen } from '@/lib/navigation';
 import { useIsOnline, useServices } from '@/lib/services';
 import { radii, spacing } from '@/lib/theme';
 
-import { signInWithApple } from '../data/sign-in';
 import { AppleButton } from './AppleButton';
 import { ConversationPreview } from './ConversationPreview';
+import { signInWithApple } from '../data/sign-in';
 
 const BENEFITS = [
   { id: 'trial', icon: 'mic' },

@@ -6,14 +6,14 @@ import { useCards } from '@/data/cards';
 import { getWords, useDictionary } from '@/data/dictionary';
 import { closeScreen } from '@/lib/navigation';
 
+import { WritingExercise } from './WritingExercise';
+import { WritingSummary } from './WritingSummary';
 import {
   createWritingSteps,
   selectRoundWords,
   type WritingResult,
   type WritingStep,
 } from '../logic/writing-steps';
-import { WritingExercise } from './WritingExercise';
-import { WritingSummary } from './WritingSummary';
 
 /** Writes the word `wordId`, or without it a round of words from study. */
 export function HandwritingScreen() {

@@ -10,12 +10,12 @@ import { triggerHaptic } from '@/lib/haptics';
 import { useColors } from '@/lib/theme';
 import { AnimatedStroke, StrokeShapes } from '@/modules/vocabulary';
 
-import { matchStroke } from '../logic/stroke-matching';
-import { applyVerdict, NEW_ATTEMPT, showHint, type WritingAttempt } from '../logic/writing-attempt';
-import type { WritingStep } from '../logic/writing-steps';
 import { WritingCanvas } from './WritingCanvas';
 import { WritingFeedback } from './WritingFeedback';
 import { WritingPrompt } from './WritingPrompt';
+import { matchStroke } from '../logic/stroke-matching';
+import { applyVerdict, NEW_ATTEMPT, showHint, type WritingAttempt } from '../logic/writing-attempt';
+import type { WritingStep } from '../logic/writing-steps';
 
 /** Draws the expected stroke from a dot at its start, which also shows the direction when still. */
 function StrokeHint({ stroke }: { stroke: Stroke }) {

@@ -4,8 +4,8 @@ import { NextLessonCard } from '@/modules/lessons';
 import { DueCard } from '@/modules/practice';
 import { ListShortcuts } from '@/modules/vocabulary';
 
-import { getGreeting } from '../logic/greeting';
 import { SpokenLevelHero } from './SpokenLevelHero';
+import { getGreeting } from '../logic/greeting';
 
 export function HomeScreen() {
   const greeting = getGreeting(new Date(useNow()).getHours());

@@ -4,11 +4,11 @@ import { playAudio, stopAudio } from '@/lib/audio';
 import type { PlatformServices } from '@/lib/services';
 import { useSettings } from '@/lib/settings';
 
-import type { TalkDetail, TalkState } from '../logic/types';
 import type { TalkApi } from './talk-api';
 import { createTalkClock } from './talk-clock';
 import { connectTalkSocket } from './talk-socket';
 import { createTurnQueue, type TurnQueue } from './turn-queue';
+import type { TalkDetail, TalkState } from '../logic/types';
 
 interface TalkSessionOptions {
   talk: TalkDetail;

@@ -8,10 +8,10 @@ import { useServices } from '@/lib/services';
 import { showToast } from '@/lib/toast';
 import { useHoldToRecord } from '@/modules/microphone';
 
-import { getTalkPhase } from '../logic/talk-phase';
-import type { TalkDetail } from '../logic/types';
 import { useTalkApi } from './talk-api';
 import { createTalkSession } from './talk-session';
+import { getTalkPhase } from '../logic/talk-phase';
+import type { TalkDetail } from '../logic/types';
 
 /** Just under the server's limit of 60 s, since stopping the recorder takes a moment. */
 const MAXIMUM_CLIP_DURATION_MS = 59_000;

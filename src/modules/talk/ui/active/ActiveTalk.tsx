@@ -7,16 +7,16 @@ import { ScrollView, View } from 'react-native';
 import { Button, ConfirmSheet, Notice } from '@/components';
 import { createStyles, spacing } from '@/lib/theme';
 
-import { useActiveTalk } from '../../data/use-active-talk';
-import { useScenario } from '../../data/use-scenario';
-import type { Suggestion, TalkDetail } from '../../logic/types';
-import { PendingTurnView } from '../transcript/PendingTurnView';
-import { TurnView } from '../transcript/TurnView';
 import { LevelButton } from './LevelButton';
 import { SpeakingPanel } from './SpeakingPanel';
 import { SuggestionBubble } from './SuggestionBubble';
 import { SuggestionChips } from './SuggestionChips';
 import { TalkHeader } from './TalkHeader';
+import { useActiveTalk } from '../../data/use-active-talk';
+import { useScenario } from '../../data/use-scenario';
+import type { Suggestion, TalkDetail } from '../../logic/types';
+import { PendingTurnView } from '../transcript/PendingTurnView';
+import { TurnView } from '../transcript/TurnView';
 
 const FAILED_TURN_COUNT_TO_OFFER_END = 3;
 

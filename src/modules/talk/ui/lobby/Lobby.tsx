@@ -18,12 +18,12 @@ import { useFormatters } from '@/lib/i18n';
 import { useIsOnline } from '@/lib/services';
 import { useNow } from '@/lib/use-now';
 
-import { useTalkHistory } from '../../data/queries';
-import { useTalkStart } from '../../data/use-talk-start';
-import { selectTargetWordIds } from '../../logic/target-words';
 import { AllowanceHero } from './AllowanceHero';
 import { ScenarioPicker } from './ScenarioPicker';
 import { TargetWordsCard } from './TargetWordsCard';
+import { useTalkHistory } from '../../data/queries';
+import { useTalkStart } from '../../data/use-talk-start';
+import { selectTargetWordIds } from '../../logic/target-words';
 
 const DEFAULT_SCENARIO_ID = 'free-talk';
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice, Screen, SectionTitle, Skeleton, StateView } from '@/components';
 
-import type { TalkDetail } from '../../logic/types';
-import { TurnView } from '../transcript/TurnView';
 import { AddWordsButton } from './AddWordsButton';
 import { DeleteTalkButton } from './DeleteTalkButton';
 import { PhraseCard } from './PhraseCard';
 import { RecapHero } from './RecapHero';
+import type { TalkDetail } from '../../logic/types';
+import { TurnView } from '../transcript/TurnView';
 
 function Phrases({ talk }: { talk: TalkDetail }) {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import { AudioButton, RubyText, Text } from '@/components';
 import { useSettings } from '@/lib/settings';
 import { findWordRanges, type TextToken } from '@/lib/text-token';
 
-import type { Answer } from '../../logic/types';
 import { Bubble } from './Bubble';
 import { createHighlights } from './highlights';
+import type { Answer } from '../../logic/types';
 
 interface LearnerBubbleProps {
   tokens: TextToken[];

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Button, Icon, Row, Text } from '@/components';
 import { getErrorMessage, hasErrorCode } from '@/lib/api';
 
-import type { PendingTurn } from '../../logic/types';
 import { Bubble } from './Bubble';
 import { LearnerBubble } from './LearnerBubble';
 import { TutorBubble } from './TutorBubble';
 import { TypingDots } from './TypingDots';
+import type { PendingTurn } from '../../logic/types';
 
 function FailureBubble({ error, onResend }: { error: Error; onResend: () => void }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 
-import type { Turn } from '../../logic/types';
 import { CorrectionBubble, LearnerBubble } from './LearnerBubble';
 import { TutorBubble } from './TutorBubble';
+import type { Turn } from '../../logic/types';
 
 interface TurnViewProps {
   talkId: string;
