@@ -1,4 +1,5 @@
 import { createErrorResponse } from '@dev/api/in-memory-api';
+import { SAMPLE_PROFILE } from '@dev/api/routes/account';
 import { advanceTime, renderApp } from '@tests/support/render-app';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
@@ -53,6 +54,16 @@ test('a signed-in learner sees the last sync', async () => {
   await openSettings({ isSignedIn: true });
 
   expect(screen.getByTestId('sync-status')).toHaveTextContent(/Everything is synced.*Last sync/);
+});
+
+test('Sync now also refetches the profile', async () => {
+  let profile = SAMPLE_PROFILE;
+  await openSettings({ isSignedIn: true, handlers: { 'GET /me': () => profile } });
+  profile = { ...SAMPLE_PROFILE, email: 'updated@example.com' };
+
+  await press('sync-now');
+
+  expect(screen.getByTestId('account-detail')).toHaveTextContent('updated@example.com');
 });
 
 test('a failed sync shows what is waiting', async () => {

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconButton, ListRow } from '@/components';
+import { useAccountRefresh } from '@/data/account';
 import { useRuntime } from '@/data/runtime-context';
 import { useFormatters } from '@/lib/i18n';
 import { useIsOnline } from '@/lib/services';
@@ -26,6 +27,7 @@ export function SyncRow() {
   const { sync } = useRuntime();
   const { isSyncing, error } = useStore(sync.store);
   const isOnline = useIsOnline();
+  const refreshAccount = useAccountRefresh();
   const { syncedAt, pendingCount = 0 } = useSyncSummary() ?? {};
 
   function getStatus(): keyof typeof APPEARANCE_BY_STATUS {
@@ -33,6 +35,12 @@ export function SyncRow() {
     if (isSyncing) return 'syncing';
     if (error) return 'failed';
     return pendingCount > 0 || !syncedAt ? 'waiting' : 'synced';
+  }
+
+  function syncNow(): void {
+    sync.requestSync();
+    // The spoken level, minutes and talks are server queries, which the sync engine does not fetch.
+    void refreshAccount();
   }
 
   const status = getStatus();
@@ -56,7 +64,7 @@ export function SyncRow() {
               icon="refresh-cw"
               variant="muted"
               label={t('sync.syncNow')}
-              onPress={sync.requestSync}
+              onPress={syncNow}
               testID="sync-now"
             />
           )
