@@ -10,6 +10,7 @@ import { showToast } from '@/lib/toast';
 import { getDevServerUrl, type DevPlatform } from '../platform';
 import { browserAudioCache } from './audio-cache';
 import { exposeAutomation } from './automation';
+import { preserveCoveredListLayout } from './covered-lists';
 import { downloadCsvFile } from './download-file';
 import { browserMicrophonePermission, downloadClip } from './microphone';
 import { createBrowserPlayer } from './player';
@@ -21,6 +22,7 @@ export function createBrowserPlatform(): DevPlatform {
   const baseUrl =
     localStorage.getItem(STORAGE_KEYS.serverUrl) ?? getDevServerUrl(location.hostname);
   exposeAutomation();
+  preserveCoveredListLayout();
 
   return {
     downloadClip,

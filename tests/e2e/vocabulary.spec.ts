@@ -23,6 +23,17 @@ test('acceptance 2: a guest opens HSK 7–9 and sees meanings in the chosen lang
   expect(await rows.count()).toBeLessThan(100);
 });
 
+test('a list covered by another screen does not render all its rows', async ({ app }) => {
+  await app.open('/lists/hsk3-7-9');
+  await app.tap('word-row-ai1qiu2');
+  await expect(app.get('word-screen')).toBeVisible();
+
+  await app.tap('add-word');
+
+  await expect(app.get('remove-word')).toBeVisible();
+  expect(await app.page.getByTestId(/^word-row-/).count()).toBeLessThan(100);
+});
+
 test('acceptance 4: offline, audio that was played once plays and the strokes animate', async ({
   app,
 }) => {
