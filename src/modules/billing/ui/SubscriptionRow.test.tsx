@@ -37,6 +37,13 @@ describe('status', () => {
     expect(screen).toHavePathname('/paywall');
   });
 
+  test('no plan is named before the account has loaded', async () => {
+    await openSettings({ handlers: { 'GET /me': () => new Promise(() => {}) } });
+
+    expect(screen.getByText('Subscription')).toBeOnTheScreen();
+    expect(screen.queryByText('Free')).toBeNull();
+  });
+
   test.each([
     [{ tier: 'plus', period: 'yearly' }, 'Renews on Jan 31, 2099'],
     [{ tier: 'plus', period: 'monthly' }, 'Changes to Plus monthly on Jan 31, 2099'],

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components';
-import { useActiveEntitlement } from '@/data/account';
+import { useActiveEntitlement, useIsTierLoading } from '@/data/account';
 import { openPaywall } from '@/lib/navigation';
 
 import { SubscriptionSheet } from './SubscriptionSheet';
@@ -16,13 +16,14 @@ export function SubscriptionRow() {
   const entitlement = useActiveEntitlement();
   const renewalText = useRenewalText(entitlement);
   const plan = getEntitlementPlan(entitlement);
+  const isTierLoading = useIsTierLoading();
+  const rowProps = { icon: 'star', accent: 'premium', label: t('billing.status.title') } as const;
+  if (isTierLoading) return <ListRow {...rowProps} description={t('common.loading')} />;
 
   return (
     <>
       <ListRow
-        icon="star"
-        accent="premium"
-        label={t('billing.status.title')}
+        {...rowProps}
         description={renewalText ?? t('billing.status.freeDescription')}
         value={plan ? TIERS[plan.tier].name : t('billing.status.free')}
         onPress={() => (plan ? setIsSheetVisible(true) : openPaywall('upgrade'))}
