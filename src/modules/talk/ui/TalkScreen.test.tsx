@@ -1,22 +1,16 @@
 import { createErrorResponse } from '@dev/api/in-memory-api';
-import { SAMPLE_PROFILE, SAMPLE_TOKENS } from '@dev/api/routes/account';
 import { ACTIVE_TALK, ENDED_TALK, SAMPLE_TURN, TALK_SUMMARY } from '@dev/api/routes/talks';
 import { advanceTime, renderApp } from '@tests/support/render-app';
+import { countRequests, openTalk, pressControl } from '@tests/support/talk-screen';
 import { createTestServices } from '@tests/support/test-services';
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 const TURNS_ROUTE = 'POST /talks/{id}/turns';
 const END_ROUTE = 'POST /talks/{id}/end';
 const mockTurnId = 'answer-turn';
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.fn(() => mockTurnId) }));
-
-async function openTalk(options = {}) {
-  const app = await renderApp({ url: `/talks/${ACTIVE_TALK.id}`, isSignedIn: true, ...options });
-  await advanceTime(10);
-  return app;
-}
 
 function fireMicrophoneEvent(eventName, pageY = 700) {
   act(() => screen.getByTestId('microphone-button').props[eventName]({ nativeEvent: { pageY } }));
@@ -27,15 +21,6 @@ async function holdMicrophone({ durationMs = 1000, releaseY = 700 } = {}) {
   await advanceTime(durationMs);
   fireMicrophoneEvent('onResponderRelease', releaseY);
   await advanceTime(10);
-}
-
-async function press(testId) {
-  fireEvent.press(screen.getAllByTestId(testId).at(-1));
-  await advanceTime(10);
-}
-
-function countRequests(api, route) {
-  return api.requests.filter((request) => request.route === route).length;
 }
 
 /** Holds each upload until `finishUpload` is called. */
@@ -246,10 +231,10 @@ describe('failed turns', () => {
   test('the third failure in a row offers to end the talk', async () => {
     await openTalk({ handlers: { [TURNS_ROUTE]: failTurn } });
     await holdMicrophone();
-    await press('resend-turn');
+    await pressControl('resend-turn');
     expect(screen.queryByTestId('repeated-failure')).toBeNull();
 
-    await press('resend-turn');
+    await pressControl('resend-turn');
 
     expect(screen.getByTestId('repeated-failure')).toBeOnTheScreen();
   });
@@ -293,8 +278,8 @@ describe('time and ending', () => {
       .mockImplementationOnce(() => createErrorResponse(502, {}));
     await openTalk({ handlers: { [END_ROUTE]: endTalk } });
 
-    await press('end-talk');
-    await press('confirm');
+    await pressControl('end-talk');
+    await pressControl('confirm');
     await advanceTime(10);
 
     expect(endTalk).toHaveBeenCalledTimes(2);
@@ -306,8 +291,8 @@ describe('time and ending', () => {
     const { api } = await renderApp({ isSignedIn: true, handlers });
     act(() => router.push(`/talks/${ACTIVE_TALK.id}`));
     await advanceTime(10);
-    await press('end-talk');
-    await press('confirm');
+    await pressControl('end-talk');
+    await pressControl('confirm');
     const initialCount = countRequests(api, 'GET /me');
 
     act(() => router.back());
@@ -339,129 +324,13 @@ describe('time and ending', () => {
 
   test('a recap that was seen does not open again at the next launch', async () => {
     const { services, view } = await openTalk();
-    await press('end-talk');
-    await press('confirm');
+    await pressControl('end-talk');
+    await pressControl('confirm');
     view.unmount();
 
     await renderApp({ services });
     await advanceTime(10);
 
     expect(screen).toHavePathname('/');
-  });
-});
-
-describe('the recap', () => {
-  const handlers = { 'GET /talks/{id}': () => ENDED_TALK };
-
-  test('shows the level at the start and at the end', async () => {
-    await openTalk({ handlers });
-
-    expect(screen.getByTestId('recap-level')).toHaveTextContent('2.0 → 2.3');
-  });
-
-  test('adds only the chosen words to study', async () => {
-    const { runtime } = await openTalk({ handlers });
-    await advanceTime(1000);
-    await press('add-recap-words');
-
-    await press('word-row-wo3');
-    await press('add-chosen-words');
-
-    expect([...runtime.cards.store.getState().cardsByWordId.keys()]).toEqual([
-      'yao4',
-      'liang3',
-      'wan3',
-      'mi3fan4',
-    ]);
-  });
-
-  test('a phrase opens the evidence for its level', async () => {
-    await openTalk({ handlers });
-
-    await press('phrase-level');
-
-    expect(screen.getByTestId('level-evidence')).toHaveTextContent(/碗wǎnHSK 3/);
-  });
-});
-
-describe('the lobby', () => {
-  const settings = { recordingNoticeUserIds: [SAMPLE_TOKENS.userId] };
-
-  test('tells the learner about recordings before the first talk starts', async () => {
-    const { api } = await openTalk({ url: '/talk' });
-
-    await press('start-talk');
-
-    expect(screen.getByText(/We keep your recordings/)).toBeOnTheScreen();
-    expect(countRequests(api, 'POST /talks')).toBe(0);
-  });
-
-  test('sends the target words with the start', async () => {
-    const { api } = await openTalk({
-      url: '/talk',
-      settings,
-      prepare: (runtime) => runtime.cards.addWords(['cha2']),
-    });
-
-    await press('start-talk');
-
-    const { body } = api.requests.find(({ route }) => route === 'POST /talks');
-    expect(body.targetWordIds).toEqual(['cha2']);
-  });
-
-  test('ignores card changes while covered, and catches up when focused', async () => {
-    const { runtime } = await openTalk({ url: '/talk' });
-    act(() => router.push('/talks'));
-    await advanceTime(1000);
-    const findTargetWords = () =>
-      screen.queryByTestId('target-words', { includeHiddenElements: true });
-
-    await act(() => runtime.cards.addWords(['cha2']));
-    await advanceTime(1000);
-    expect(findTargetWords()).toBeNull();
-
-    act(() => router.back());
-    await advanceTime(1000);
-    expect(findTargetWords()).not.toBeNull();
-  });
-
-  test('cannot start a talk offline', async () => {
-    const { services } = await openTalk({ url: '/talk' });
-
-    act(() => services.connectivity.setIsOnline(false));
-
-    expect(screen.getByTestId('start-talk')).toBeDisabled();
-  });
-
-  test('shows the reset date to Ultimate with no minutes', async () => {
-    const entitlement = {
-      ...SAMPLE_PROFILE.entitlement,
-      tier: 'ultimate',
-      resetsAt: '2027-02-28T12:00:00Z',
-    };
-    await openTalk({
-      url: '/talk',
-      handlers: { 'GET /me': () => ({ ...SAMPLE_PROFILE, entitlement, nextTalk: null }) },
-    });
-
-    expect(screen.getByText(/They reset on Feb 28, 2027/)).toBeOnTheScreen();
-    expect(screen.getByTestId('start-talk')).toBeDisabled();
-  });
-
-  test('offers to end a talk that is open elsewhere', async () => {
-    const { api } = await openTalk({
-      url: '/talk',
-      settings,
-      handlers: {
-        'POST /talks': () =>
-          createErrorResponse(409, { code: 'talk_already_active', activeTalkId: 'other' }),
-      },
-    });
-
-    await press('start-talk');
-    await press('confirm');
-
-    const { url } = api.requests.find(({ route }) => route === END_ROUTE);
-    expect(url.pathname).toBe('/talks/other/end');
   });
 });
