@@ -1,8 +1,10 @@
 """A binding to the espeak-ng library that the espeakng-loader wheel contains."""
 
 import ctypes
+import os
 import threading
 from functools import cache
+from pathlib import Path
 
 import espeakng_loader
 import numpy as np
@@ -26,8 +28,8 @@ _SynthesisCallback = ctypes.CFUNCTYPE(
 _library_lock = threading.Lock()
 
 
-def generate_samples(text: str, *, voice_name: str, words_per_minute: int) -> NDArray[np.int16]:
-    """Return `text` as mono samples at `ESPEAK_SAMPLE_RATE`."""
+def generate_samples(text: str, *, voice: str | Path, words_per_minute: int) -> NDArray[np.int16]:
+    """Return `text` as mono samples at `ESPEAK_SAMPLE_RATE`. `voice` is a name or a voice file."""
     chunks: list[bytes] = []
 
     def append_chunk(samples: int, sample_count: int, _events: int) -> int:
@@ -40,7 +42,7 @@ def generate_samples(text: str, *, voice_name: str, words_per_minute: int) -> ND
     with _library_lock:
         library = _load_library()
         library.espeak_SetSynthCallback(callback)
-        _check_status(library.espeak_SetVoiceByName(voice_name.encode()))
+        _select_voice(library, voice)
         _check_status(library.espeak_SetParameter(_PARAMETER_RATE, words_per_minute, 0))
         size = ctypes.c_size_t(len(content) + 1)
         _check_status(
@@ -63,6 +65,14 @@ def _load_library() -> ctypes.CDLL:
             TutorStage.SYNTHESIS, f"espeak_Initialize returned {sample_rate} for {data_path}"
         )
     return library
+
+
+def _select_voice(library: ctypes.CDLL, voice: str | Path) -> None:
+    if isinstance(voice, Path):
+        # The library lowercases and truncates the path, so it must not contain the checkout's.
+        _check_status(library.espeak_SetVoiceByFile(os.path.relpath(voice).encode()))
+    else:
+        _check_status(library.espeak_SetVoiceByName(voice.encode()))
 
 
 def _check_status(status: int) -> None:

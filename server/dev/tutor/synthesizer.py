@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import replace
 from itertools import groupby, islice
+from pathlib import Path
 
 import numpy as np
 
@@ -13,7 +14,7 @@ from tutor.encoding import AudioFormat, encode_samples
 from tutor.interfaces import SpeechAudio, SpeechRequest
 
 # espeak-ng's `cmn` voice takes characters but misreads many, so the lexicon supplies the reading.
-_MANDARIN_VOICE = "cmn-latn-pinyin"
+_MANDARIN_VOICE = Path(__file__).with_name("mandarin.voice")
 _MANDARIN_WORDS_PER_MINUTE = 140
 _ENGLISH_VOICE = "en-us"
 _ENGLISH_WORDS_PER_MINUTE = 160
@@ -30,14 +31,14 @@ class EspeakSynthesizer:
 def synthesize_audio_file(request: SpeechRequest, audio_format: AudioFormat) -> bytes:
     mandarin_samples = generate_samples(
         format_spoken_pinyin(request),
-        voice_name=_MANDARIN_VOICE,
+        voice=_MANDARIN_VOICE,
         words_per_minute=_MANDARIN_WORDS_PER_MINUTE,
     )
     parts = [mandarin_samples, _SILENCE]
     if request.english_text:
         english_samples = generate_samples(
             request.english_text,
-            voice_name=_ENGLISH_VOICE,
+            voice=_ENGLISH_VOICE,
             words_per_minute=_ENGLISH_WORDS_PER_MINUTE,
         )
         parts += [_SILENCE, english_samples, _SILENCE]

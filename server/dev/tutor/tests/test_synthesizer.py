@@ -3,6 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from dev.tutor.synthesizer import EspeakSynthesizer, format_spoken_pinyin
+from pronunciation.assessment import assess_tones
 from tutor.clips import decode_clip
 from tutor.interfaces import SpeechRequest
 
@@ -45,6 +46,19 @@ def test_audio_is_an_mp3_file_with_speech():
 
     assert (audio.content_type, audio.file_extension) == ("audio/mpeg", clip.file_extension)
     assert clip.contains_speech()
+
+
+@pytest.mark.parametrize(("text", "expected_tone"), [("书", 1), ("熟", 2), ("树", 4)])
+def test_tone_is_audible_on_every_call(text, expected_tone):
+    audio_files = [
+        EspeakSynthesizer().synthesize_speech(SpeechRequest(text=text)) for _ in range(10)
+    ]
+
+    results = [
+        assess_tones(clip=decode_clip(audio.content), syllable_count=1) for audio in audio_files
+    ]
+
+    assert {result.syllables[0].heard_tone for result in results} == {expected_tone}
 
 
 def test_english_line_is_appended():
