@@ -10,5 +10,6 @@ config.watchFolders = [path.dirname(__dirname)];
 config.resolver.blockList = releaseConfig.resolver.blockList;
 // expo-sqlite runs on WebAssembly in the browser preview.
 config.resolver.assetExts = [...releaseConfig.resolver.assetExts, 'wasm'];
+config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
 
 module.exports = config;
