@@ -8,11 +8,11 @@ django.setup(set_prefix=False)
 
 # These imports need the loaded apps.
 from config.body_limit import BodyLimitMiddleware  # noqa: E402
-from config.http_handler import SynchronousChainHandler  # noqa: E402
+from config.http_handler import ThreadPoolHandler  # noqa: E402
 from config.warm_up import warm_up_process  # noqa: E402
 from talks.routing import websocket_application  # noqa: E402
 
 application = ProtocolTypeRouter(
-    {"http": BodyLimitMiddleware(SynchronousChainHandler()), "websocket": websocket_application}
+    {"http": BodyLimitMiddleware(ThreadPoolHandler()), "websocket": websocket_application}
 )
 warm_up_process()

@@ -1,4 +1,4 @@
-"""django-storages' S3 backend, tuned for small files and a thread per request."""
+"""django-storages' S3 backend, tuned for small files and many threads."""
 
 import mimetypes
 from typing import Any
@@ -14,7 +14,7 @@ CLIENT_CONFIG = Config(max_pool_connections=64)
 class SmallFileS3Storage(S3Storage):
     """Reads or writes a whole file in one request, on one client per process.
 
-    The base class builds a boto3 session per thread, and under ASGI each request has a new thread.
+    The base class builds a boto3 session per thread, and a process has hundreds of threads.
     It also starts a multipart transfer manager for every file, and reads with three requests.
     """
 
