@@ -106,10 +106,15 @@ CACHES: dict[str, dict[str, Any]] = {
         },
     }
 }
+# The layer publishes one message at a time per host entry, which a busy process outruns.
+CHANNEL_LAYER_CONNECTION_COUNT = 4
 CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_connect_timeout": 1}]},
+        "CONFIG": {
+            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 1}]
+            * CHANNEL_LAYER_CONNECTION_COUNT
+        },
     }
 }
 STORAGES: dict[str, dict[str, Any]] = {

@@ -108,7 +108,7 @@ def test_talks_continue_while_redis_is_down(deployment, executor, learners):
             unused_socket_url = learners[3].create_socket_url(ASGI_PORTS[0])
             deployment.redis.kill()
 
-        with pytest.raises(InvalidStatus, match="HTTP 500"):
+        with pytest.raises(InvalidStatus, match="HTTP 403"):
             connect(unused_socket_url, proxy=None)
         assert [future.result().status_code for future in futures] == [200] * len(learners)
         assert get_readiness_statuses() == [503, 503]

@@ -7,6 +7,7 @@ from typing import Any
 from uuid import UUID
 
 from asgiref.sync import async_to_sync
+from channels.consumer import get_handler_name
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 from channels.layers import get_channel_layer
 from django.core.cache import cache
@@ -36,6 +37,17 @@ def create_ticket(talk: Talk) -> str:
 
 
 class TalkConsumer(AsyncJsonWebsocketConsumer):
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        try:
+            await super().__call__(scope, receive, send)
+        except RedisError:
+            logger.warning("socket closed: Redis is unreachable")
+            await send({"type": "websocket.close"})
+
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        """Skips Channels' database cleanup, which queues all sockets' events on one thread."""
+        await getattr(self, get_handler_name(message))(message)
+
     async def connect(self) -> None:
         talk_id = self.scope["url_route"]["kwargs"]["talk_id"]
         ticket = QueryDict(self.scope["query_string"]).get("ticket", "")

@@ -23,6 +23,10 @@ def get_socket_url(driver):
     return driver.client.post(f"{driver.path}/socket-ticket").json()["url"]
 
 
+async def raise_redis_error(*args):
+    raise RedisError
+
+
 @async_to_sync
 async def collect_events(url, action=lambda: None):
     """Returns the events that arrive while `action` runs, or None if the socket is refused."""
@@ -96,10 +100,13 @@ def test_socket_without_a_ticket_or_a_route_is_refused(driver):
     assert collect_events("/no-such-route") is None
 
 
-def test_turn_succeeds_while_the_channel_layer_is_down(driver, monkeypatch):
-    async def raise_redis_error(*args):
-        raise RedisError
+def test_socket_is_refused_while_the_channel_layer_is_down(driver, monkeypatch):
+    monkeypatch.setattr(get_channel_layer(), "new_channel", raise_redis_error)
 
+    assert collect_events(get_socket_url(driver)) is None
+
+
+def test_turn_succeeds_while_the_channel_layer_is_down(driver, monkeypatch):
     monkeypatch.setattr(get_channel_layer(), "group_send", raise_redis_error)
 
     assert driver.submit().json()["outcome"] == "answered"
