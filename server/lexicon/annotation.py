@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
+from functools import lru_cache
 
 from lexicon.characters import get_default_reading
 from lexicon.neutral_tones import apply_neutral_tones
@@ -15,9 +16,12 @@ from lexicon.tokens import Token
 from lexicon.words import find_words
 
 _CONTEXT_CHARACTER_COUNT = 20
+# A turn needs its transcript's tokens five times, so the cache covers the turns in progress.
+CACHED_TEXT_COUNT = 512
 
 
-def annotate_text(text: str) -> list[Token]:
+@lru_cache(CACHED_TEXT_COUNT)
+def annotate_text(text: str) -> Sequence[Token]:
     """Return tokens whose texts concatenate to `normalize_text(text)`."""
     normalized_text = normalize_text(text)
     segments = segment_text(normalized_text)
@@ -27,7 +31,7 @@ def annotate_text(text: str) -> list[Token]:
             if token.syllables == (ERHUA_SYLLABLE,) and tokens and tokens[-1].syllables:
                 token = _attach_erhua(tokens.pop(), token)
             tokens.append(token)
-    return apply_neutral_tones(apply_yi_bu_sandhi(tokens))
+    return tuple(apply_neutral_tones(apply_yi_bu_sandhi(tokens)))
 
 
 def _get_contexts(text: str, segments: Sequence[Segment]) -> Iterator[ReadingContext]:

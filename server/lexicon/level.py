@@ -4,8 +4,9 @@ import math
 from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from functools import lru_cache
 
-from lexicon.annotation import annotate_text
+from lexicon.annotation import CACHED_TEXT_COUNT, annotate_text
 from lexicon.difficulty import MIN_DIFFICULTY, calculate_word_difficulty
 from lexicon.grammar import GrammarPattern, find_grammar_patterns
 from lexicon.tokens import Token
@@ -33,6 +34,7 @@ class LevelEstimate:
     grammar_patterns: tuple[GrammarPattern, ...]
 
 
+@lru_cache(CACHED_TEXT_COUNT)
 def estimate_level(text: str) -> LevelEstimate | None:
     """Return the level of `text` with its evidence, or None if it has no Mandarin."""
     tokens = annotate_text(text)
