@@ -1,4 +1,5 @@
 export { downloadAudio } from './data/download-audio';
+export { useStudiedLevel } from './data/use-studied-level';
 export { calculateListProgress } from './logic/study-status';
 export { ExampleSentence } from './ui/ExampleSentence';
 export { getListAccent } from './ui/lists/list-accent';

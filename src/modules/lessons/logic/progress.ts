@@ -1,3 +1,4 @@
+import type { Hsk3Level } from '@/data/dictionary/types';
 import type { Lesson } from '@/data/lessons/types';
 
 export interface Score {
@@ -35,4 +36,14 @@ export function findNextLesson(lessons: readonly Lesson[], progress: Progress): 
   const times = lessons.map((lesson) => progress.get(lesson.id)?.completedAt ?? -Infinity);
   const latestIndex = times.indexOf(Math.max(...times));
   return [...lessons.slice(latestIndex), ...lessons].find((lesson) => !progress.has(lesson.id));
+}
+
+/** Like `findNextLesson`, but without any completion it starts at `studiedLevel`. */
+export function recommendLesson(
+  lessons: readonly Lesson[],
+  progress: Progress,
+  studiedLevel: Hsk3Level,
+): Lesson | undefined {
+  if (progress.size > 0) return findNextLesson(lessons, progress);
+  return lessons.find((lesson) => lesson.level === studiedLevel);
 }

@@ -3,10 +3,11 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { SectionTitle } from '@/components';
+import { useStudiedLevel } from '@/modules/vocabulary';
 
 import { useCourseQueryOptions } from '../data/use-content';
 import { useLessonProgress } from '../data/use-progress';
-import { findNextLesson } from '../logic/progress';
+import { recommendLesson } from '../logic/progress';
 import { LessonCard } from './list/LessonCard';
 
 /** Home's link to the next lesson. It is absent once every lesson is done. */
@@ -14,7 +15,9 @@ export function NextLessonCard() {
   const { t } = useTranslation();
   const course = useQuery(useCourseQueryOptions()).data;
   const progress = useLessonProgress().data;
-  const lesson = course && progress && findNextLesson(course.lessons, progress);
+  const studiedLevel = useStudiedLevel();
+  const lesson =
+    course && progress && studiedLevel && recommendLesson(course.lessons, progress, studiedLevel);
   if (!lesson) return null;
 
   return (

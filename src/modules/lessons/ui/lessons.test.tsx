@@ -1,9 +1,11 @@
 import { SAMPLE_PROFILE } from '@dev/api/routes/account';
 import { getCorrectPresses } from '@tests/support/lesson-answers';
+import { readContent } from '@tests/support/read-content';
 import { advanceTime, renderApp } from '@tests/support/render-app';
 import { createTestServices } from '@tests/support/test-services';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { loadContent } from '@/data/dictionary';
 import { createRandom } from '@/lib/random';
 
 const MINUTE_MS = 60_000;
@@ -47,6 +49,42 @@ function createPlusOptions(remainingMs) {
   const entitlement = { ...SAMPLE_PROFILE.entitlement, tier: 'plus', expiresAt };
   return { isSignedIn: true, handlers: { 'GET /me': () => ({ ...SAMPLE_PROFILE, entitlement }) } };
 }
+
+describe('before the first finished lesson', () => {
+  function studyList(listId) {
+    return async (runtime) => {
+      const wordIdsByListId = await loadContent(readContent, 'lists');
+      await runtime.cards.addWords(wordIdsByListId[listId]);
+    };
+  }
+
+  test.each([
+    ['hsk3-4', /^lesson-4-/],
+    ['hsk2-4', /^lesson-4-/],
+    ['hsk3-7-9', /^lesson-7-9-/],
+  ])('Home offers a lesson of the level of the list %s', async (listId, expectedTestId) => {
+    await renderApp({ prepare: studyList(listId) });
+
+    expect(await screen.findByTestId(expectedTestId)).toBeOnTheScreen();
+  });
+
+  test('the Lessons tab opens at the level in study', async () => {
+    await renderApp({ url: '/lessons', prepare: studyList('hsk3-4') });
+
+    expect(await screen.findByTestId('level-4')).toBeChecked();
+  });
+
+  test('Home offers the lesson without the dictionary', async () => {
+    const services = createTestServices();
+    services.readContent.mockImplementation((name) =>
+      name === 'words' ? new Promise(() => undefined) : readContent(name),
+    );
+
+    await renderApp({ services, prepare: studyList('hsk3-4') });
+
+    expect(await screen.findByTestId(/^lesson-4-/)).toBeOnTheScreen();
+  });
+});
 
 describe('the lock', () => {
   test('the fourth lesson has the Plus badge and opens the Paywall', async () => {

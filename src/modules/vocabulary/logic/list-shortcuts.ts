@@ -1,4 +1,4 @@
-import type { WordList } from '@/data/dictionary/types';
+import { HSK3_LEVELS, type Hsk3Level, type WordList } from '@/data/dictionary/types';
 
 import type { ListProgress } from './study-status';
 
@@ -27,4 +27,12 @@ export function selectShortcuts(lists: ListWithProgress[]): ListWithProgress[] {
     selectMostStudied([...filterByKind('hsk3'), ...studiedHsk2Lists]),
     selectMostStudied(filterByKind('topic')),
   ].filter((shortcut) => shortcut !== undefined);
+}
+
+/** Returns the level of the first shortcut, whichever standard its list belongs to. */
+export function selectStudiedLevel(lists: ListWithProgress[]): Hsk3Level {
+  const listId = selectShortcuts(lists)[0]?.list.id;
+  return (
+    HSK3_LEVELS.find((level) => listId === `hsk2-${level}` || listId === `hsk3-${level}`) ?? '1'
+  );
 }

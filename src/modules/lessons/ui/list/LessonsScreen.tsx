@@ -5,17 +5,24 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow, ErrorView, Screen, TabHeader } from '@/components';
 import { formatLevelName, HSK3_LEVELS, type Hsk3Level } from '@/data/dictionary';
 import { spacing } from '@/lib/theme';
+import { useStudiedLevel } from '@/modules/vocabulary';
 
 import { LevelLessons } from './LevelLessons';
 import { useCourse } from '../../data/use-content';
 import { useLessonProgress } from '../../data/use-progress';
-import { findNextLesson, type Progress } from '../../logic/progress';
+import { recommendLesson, type Progress } from '../../logic/progress';
 
-function CourseBrowser({ progress }: { progress: Progress }) {
+interface CourseBrowserProps {
+  progress: Progress;
+  studiedLevel: Hsk3Level;
+}
+
+function CourseBrowser({ progress, studiedLevel }: CourseBrowserProps) {
   const { t } = useTranslation();
   const { lessons, unitTitles } = useCourse();
   const [selectedLevel, setSelectedLevel] = useState<Hsk3Level | null>(null);
-  const currentLevel = selectedLevel ?? findNextLesson(lessons, progress)?.level ?? '1';
+  const currentLevel =
+    selectedLevel ?? recommendLesson(lessons, progress, studiedLevel)?.level ?? '1';
 
   return (
     <>
@@ -49,6 +56,7 @@ function CourseBrowser({ progress }: { progress: Progress }) {
 export function LessonsScreen() {
   const { t } = useTranslation();
   const { data: progress, error, refetch } = useLessonProgress();
+  const studiedLevel = useStudiedLevel();
   return (
     <Screen
       isTab
@@ -57,7 +65,9 @@ export function LessonsScreen() {
       header={<TabHeader title={t('common.tabs.lessons')} />}
       contentStyle={styles.content}
     >
-      {progress && <CourseBrowser progress={progress} />}
+      {progress && studiedLevel && (
+        <CourseBrowser progress={progress} studiedLevel={studiedLevel} />
+      )}
       {!progress && error && <ErrorView error={error} onRetry={() => void refetch()} />}
     </Screen>
   );
