@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MINIMUM_TARGET_SIZE, radii, spacing, useColors, type ColorName } from '@/lib/theme';
 
@@ -67,6 +67,24 @@ export function Button({
         {label}
       </Text>
     </Touchable>
+  );
+}
+
+/** Looks like a compact `Button`, for a card that is itself the control. */
+export function DecorativeButton({
+  label,
+  variant = 'primary',
+  testID,
+}: Pick<ButtonProps, 'label' | 'variant' | 'testID'>) {
+  const colors = useColors();
+  const { fill, label: labelColor, border } = variants[variant];
+  const colorStyle = { backgroundColor: colors[fill], borderColor: colors[border] };
+  return (
+    <View testID={testID} style={[styles.button, styles.compact, colorStyle]}>
+      <Text variant="label" color={labelColor} align="center" style={styles.label}>
+        {label}
+      </Text>
+    </View>
   );
 }
 

@@ -112,6 +112,14 @@ describe('the lock', () => {
   });
 });
 
+test('the highlighted card opens its lesson from its title', async () => {
+  await renderApp({ url: '/lessons' });
+
+  fireEvent.press(await screen.findByText('Saying hello'));
+
+  expect(await screen.findByTestId('lesson-intro')).toBeOnTheScreen();
+});
+
 test('an unknown lesson id is not found', async () => {
   await renderApp({ url: '/lessons/constructor' });
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Button, Card, Icon, IconTile, Row, Text } from '@/components';
+import { Badge, Card, DecorativeButton, Icon, IconTile, Row, Text } from '@/components';
 import type { Lesson } from '@/data/lessons/types';
 import { spacing } from '@/lib/theme';
 
@@ -14,7 +14,7 @@ interface LessonCardProps {
   score?: Score;
   /** Shows the first words in place of their count. */
   isNext?: boolean;
-  /** Highlights the card and gives it a button. */
+  /** Highlights the card and labels its action. */
   isPrimary?: boolean;
 }
 
@@ -22,7 +22,6 @@ export function LessonCard({ lesson, score, isNext = false, isPrimary = false }:
   const { t } = useTranslation();
   const access = useLessonAccess();
   const isLocked = access.isLocked(lesson);
-  const openLesson = (): void => access.openLesson(lesson);
 
   function getDetail(): string {
     if (score) {
@@ -40,7 +39,7 @@ export function LessonCard({ lesson, score, isNext = false, isPrimary = false }:
   return (
     <Card
       isSelected={isPrimary}
-      onPress={isPrimary ? undefined : openLesson}
+      onPress={() => access.openLesson(lesson)}
       testID={`lesson-${lesson.id}`}
       style={styles.card}
     >
@@ -59,11 +58,9 @@ export function LessonCard({ lesson, score, isNext = false, isPrimary = false }:
         {renderAccessory()}
       </Row>
       {isPrimary && (
-        <Button
+        <DecorativeButton
           label={t(isLocked ? 'lessons.unlock' : 'lessons.start')}
           variant={isLocked ? 'premium' : 'primary'}
-          isCompact
-          onPress={openLesson}
           testID="start-next-lesson"
         />
       )}
