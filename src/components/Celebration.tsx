@@ -39,7 +39,7 @@ export function Celebration({ icon = 'check' }: { icon?: IconName }) {
   }, [progress]);
 
   return (
-    <View aria-hidden style={styles.container}>
+    <View aria-hidden testID="celebration" style={styles.container}>
       {Array.from({ length: PARTICLE_COUNT }, (_, index) => (
         <Particle key={index} index={index} progress={progress} />
       ))}

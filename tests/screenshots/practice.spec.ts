@@ -28,6 +28,14 @@ test('flashcards', async ({ app, capture }) => {
   await capture('daily-cap-sheet');
 });
 
+test('a celebrated summary', async ({ app, capture }) => {
+  await app.open('/practice');
+  await app.tap('start-first-list');
+  await gradeFlashcard(app, 'good');
+  await app.tap('close-screen');
+  await capture('practice-summary-celebrated');
+});
+
 test('quiz', async ({ app, capture }) => {
   await app.open('/practice/session?mode=quiz&listId=hsk3-3');
   await capture('practice-nothing-due');

@@ -28,6 +28,7 @@ export function WritingSummary({ results, onRestart }: WritingSummaryProps) {
       }
     >
       <ExerciseSummary
+        accuracy={summary.flawlessCount / summary.characterCount}
         title={t('handwriting.summary.title')}
         message={t(`handwriting.summary.${isAllFlawless ? 'flawlessMessage' : 'message'}`)}
         statistics={[

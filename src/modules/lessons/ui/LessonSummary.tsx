@@ -37,6 +37,7 @@ export function LessonSummary({
   const nextLesson = progress && findNextLesson(lessons, progress);
   const missedWords = words.filter((word) => missedWordIds.includes(word.id));
   const hasMisses = missedWords.length > 0;
+  const accuracy = (words.length - missedWords.length) / words.length;
 
   if (saveError) {
     return (
@@ -72,12 +73,13 @@ export function LessonSummary({
       }
     >
       <ExerciseSummary
+        accuracy={accuracy}
         title={t('lessons.summary.title')}
         message={t('lessons.summary.message')}
         statistics={[
           { value: formatNumber(words.length), label: t('lessons.summary.studied') },
           {
-            value: formatPercent(1 - missedWords.length / words.length),
+            value: formatPercent(accuracy),
             label: t('lessons.summary.firstTry'),
             testID: 'accuracy',
           },

@@ -1,12 +1,25 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Celebration, RowGroup, SectionTitle, StatTiles, Text, type Statistic } from '@/components';
+import {
+  Celebration,
+  IconTile,
+  RowGroup,
+  SectionTitle,
+  StatTiles,
+  Text,
+  type Statistic,
+} from '@/components';
 import type { Word } from '@/data/dictionary';
 import { spacing } from '@/lib/theme';
 
 import { WordSummary } from './WordSummary';
 
+const MINIMUM_CELEBRATED_ACCURACY = 0.8;
+
 interface ExerciseSummaryProps {
+  /** From 0 to 1. A low one replaces the celebration and `title` with an encouragement. */
+  accuracy: number;
   title: string;
   message: string;
   statistics: Statistic[];
@@ -15,20 +28,29 @@ interface ExerciseSummaryProps {
   words: readonly Word[];
 }
 
-/** The content of a `Screen` that ends an exercise: a celebration, statistics and a word list. */
+/** The content of a `Screen` that ends an exercise: a verdict, statistics and a word list. */
 export function ExerciseSummary({
+  accuracy,
   title,
   message,
   statistics,
   wordsTitle,
   words,
 }: ExerciseSummaryProps) {
+  const { t } = useTranslation();
+  const isCelebrated = accuracy >= MINIMUM_CELEBRATED_ACCURACY;
   return (
     <View testID="exercise-summary" style={styles.container}>
-      <Celebration />
+      {isCelebrated ? (
+        <Celebration />
+      ) : (
+        <View style={styles.encouragement}>
+          <IconTile icon="trending-up" accent="info" size={88} />
+        </View>
+      )}
       <View style={styles.titles}>
         <Text variant="title" role="heading" align="center">
-          {title}
+          {isCelebrated ? title : t('practice.summary.encouragementTitle')}
         </Text>
         <Text color="textSecondary" align="center">
           {message}
@@ -53,6 +75,7 @@ export function ExerciseSummary({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+  encouragement: { alignItems: 'center', paddingVertical: spacing.lg },
   titles: { gap: spacing.xs, marginBottom: spacing.sm },
   word: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

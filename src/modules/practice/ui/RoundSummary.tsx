@@ -70,6 +70,7 @@ export function RoundSummary({
       }
     >
       <ExerciseSummary
+        accuracy={accuracy}
         title={t(hasDueCards ? 'practice.summary.roundTitle' : 'practice.summary.finishedTitle')}
         message={
           hasDueCards ? t('practice.summary.remaining', { count: dueWordIds.length }) : nextCardText

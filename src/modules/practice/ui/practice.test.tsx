@@ -102,6 +102,23 @@ describe('flashcards', () => {
     expect(screen.getByTestId('summary-words')).toHaveTextContent(/^电脑/);
   });
 
+  test('a high accuracy is celebrated', async () => {
+    await openSession('mode=flashcard', { wordIds: ['ba4ba5'] });
+
+    await gradeFlashcard('good');
+
+    expect(screen.getByTestId('celebration', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('a low accuracy gets an encouragement instead of a celebration', async () => {
+    await openSession('mode=flashcard', { wordIds: ['ba4ba5'] });
+
+    await gradeFlashcard('again');
+
+    expect(screen.getByText('Keep practicing')).toBeOnTheScreen();
+    expect(screen.queryByTestId('celebration', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('practicing missed words leaves their schedule unchanged', async () => {
     const { getCard } = await openSession('mode=flashcard', { wordIds: ['ba4ba5'] });
     await gradeFlashcard('again');

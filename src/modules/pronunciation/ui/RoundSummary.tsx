@@ -24,7 +24,8 @@ export function RoundSummary({ round: { results, restartRound }, exercise }: Rou
     incorrect: getWords('incorrect'),
     unchecked: getWords('unsure', 'skipped'),
   };
-  const isPerfect = wordsByStatistic.correct.length === results.length;
+  const accuracy = wordsByStatistic.correct.length / results.length;
+  const isPerfect = accuracy === 1;
   const statistics = (['correct', 'incorrect', 'unchecked'] as const)
     .filter((name) => name !== 'unchecked' || wordsByStatistic.unchecked.length > 0)
     .map((name) => ({
@@ -49,6 +50,7 @@ export function RoundSummary({ round: { results, restartRound }, exercise }: Rou
       }
     >
       <ExerciseSummary
+        accuracy={accuracy}
         title={t(isPerfect ? 'pronunciation.summary.perfectTitle' : 'pronunciation.summary.title')}
         message={t(`pronunciation.${exercise}.summaryMessage`)}
         statistics={statistics}
