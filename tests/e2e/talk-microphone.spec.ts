@@ -56,11 +56,11 @@ test('a learner signs in, speaks into the microphone, hears the reply and gets a
   await app.tap('open-talk');
   await app.signIn('New learner');
   await startTalk(app);
-  await expect(app.get('talk-level')).toHaveAccessibleName(/^HSK \?/);
+  await expect(app.get('talk-level')).toHaveAccessibleName(/^Level \?/);
   await app.holdMicrophone(HOLD_DURATION_MS);
 
   await expect(app.get('learner-bubble')).toHaveText(/我们.*三.*个.*人/);
-  await expect(app.get('talk-level')).toHaveAccessibleName(/^HSK \d\.\d/);
+  await expect(app.get('talk-level')).toHaveAccessibleName(/^Level \d\.\d/);
   await expect.poll(async () => (await app.getPlayedAudio()).length).toBe(2);
 
   await endTalk(app);

@@ -8,7 +8,7 @@ test('acceptance 8: from level 2.0, an estimate of 4.0 shows 2.3', async ({ app 
 
   await sayAnswer(app);
 
-  await expect(app.get('talk-level')).toHaveAccessibleName('HSK 2.3, Up 0.3');
+  await expect(app.get('talk-level')).toHaveAccessibleName('Level 2.3, Up 0.3');
 });
 
 test('acceptance 10: the recap lists each phrase with pinyin and playable audio', async ({

@@ -23,7 +23,7 @@ function SpokenLevel({ level, weeklyChange }: { level: number; weeklyChange: num
       </Text>
       <Row gap="sm" wraps>
         <Text variant="display" color="onFill" testID="spoken-level">
-          {t('common.hskLevel', { level: formatLevel(level) })}
+          {t('common.spokenLevel', { level: formatLevel(level) })}
         </Text>
         {weeklyChange !== 0 && (
           <Row gap="xs">

@@ -46,7 +46,7 @@ function Evidence({ answer, level }: { answer: Answer; level: AnswerLevel }) {
     <>
       <Row wraps>
         <Text variant="display" color="primary">
-          {t('common.hskLevel', { level: formatLevel(level.value) })}
+          {t('common.spokenLevel', { level: formatLevel(level.value) })}
         </Text>
         <Badge
           accent={direction === 'down' ? 'warning' : 'primary'}

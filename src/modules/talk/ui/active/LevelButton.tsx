@@ -19,7 +19,7 @@ export function LevelButton({ level, answer }: LevelButtonProps) {
   const { formatLevel } = useFormatters();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const direction = answer?.level ? getDirection(answer.level) : null;
-  const label = t('common.hskLevel', { level: level === null ? '?' : formatLevel(level) });
+  const label = t('common.spokenLevel', { level: level === null ? '?' : formatLevel(level) });
   const change = formatLevel(Math.abs(answer?.level?.change ?? 0));
   const description = direction ? t(`talk.level.${direction}`, { change }) : t('talk.level.title');
 

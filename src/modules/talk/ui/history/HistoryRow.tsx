@@ -26,7 +26,7 @@ export function HistoryRow({ talk }: { talk: Schemas['TalkHistoryItem'] }) {
       {talk.levelEnd !== null && (
         <Badge
           accent="primary"
-          label={t('common.hskLevel', { level: formatLevel(talk.levelEnd) })}
+          label={t('common.spokenLevel', { level: formatLevel(talk.levelEnd) })}
         />
       )}
     </Card>

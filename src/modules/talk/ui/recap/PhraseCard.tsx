@@ -73,7 +73,7 @@ export function PhraseCard({ phrase, targetWordIds }: { phrase: Answer; targetWo
         {level && (
           <PillButton
             icon={DIRECTION_ICONS[getDirection(level)]}
-            label={t('common.hskLevel', { level: formatLevel(level.value) })}
+            label={t('common.spokenLevel', { level: formatLevel(level.value) })}
             onPress={() => setIsEvidenceVisible(true)}
             testID="phrase-level"
           />
