@@ -62,4 +62,5 @@ export const MIGRATIONS: string[] = [
     PRIMARY KEY (id, owner_id)
   );
   CREATE TABLE unfinished_tests (owner_id TEXT PRIMARY KEY, test_json TEXT NOT NULL) WITHOUT ROWID`,
+  'CREATE INDEX lesson_completions_by_time ON lesson_completions (owner_id, completed_at)',
 ];

@@ -1,5 +1,5 @@
+export { useLessonCounts, useReviewCounts } from './data/use-activity';
 export { useReminderSchedule } from './data/use-reminder';
-export { useReviewCounts } from './data/use-review-logs';
 export { useIsAudioAvailable, useWordAutoplay } from './data/use-word-audio';
 export { DueCard } from './ui/DueCard';
 export { ExerciseSummary } from './ui/ExerciseSummary';

@@ -6,13 +6,11 @@ import { useProgressQueryKey, useRequestSync } from '@/data/sync';
 
 import { summarizeCompletions, type Completion } from '../logic/progress';
 
-const QUERY_NAME = 'lessons';
-
 export function useLessonProgress() {
   const { database } = useRuntime();
   const ownerId = useOwnerId();
   return useQuery({
-    queryKey: useProgressQueryKey(QUERY_NAME),
+    queryKey: useProgressQueryKey('lessons'),
     queryFn: () =>
       database.select<Completion>(
         `SELECT lesson_id AS lessonId, correct_count AS correctCount, word_count AS wordCount,
@@ -37,7 +35,8 @@ export function useSaveLessonResult() {
   const { cards, database } = useRuntime();
   const ownerId = useOwnerId();
   const queryClient = useQueryClient();
-  const queryKey = useProgressQueryKey(QUERY_NAME);
+  // The streak and the calendar also read completions.
+  const queryKey = useProgressQueryKey();
   const requestSync = useRequestSync();
   return useMutation({
     async mutationFn({ completionId, lessonId, wordIds, correctCount }: LessonResult) {

@@ -150,6 +150,17 @@ test('a finished lesson stores its score and puts its words into study', async (
   expect(await screen.findByText(/your name/)).toBeOnTheScreen();
 });
 
+test('Home counts a finished lesson toward the streak', async () => {
+  await renderApp();
+  await press('lesson-1-hello');
+  await press('start-lesson');
+  await playUntil('lesson-summary');
+
+  await press('finish-lesson');
+
+  expect(await screen.findByTestId('streak')).toHaveTextContent('1day streak');
+});
+
 test('a failed save is shown and can be repeated', async () => {
   const app = await startLesson();
   jest.spyOn(app.runtime.cards, 'addWords').mockRejectedValueOnce(new Error('disk full'));

@@ -116,6 +116,16 @@ describe('the streak', () => {
     expect(await countStreakDays(database, 'guest', NOW)).toBe(expected);
   });
 
+  test('continues through a day that has only a finished lesson', async () => {
+    for (const day of [16, 18]) await gradeWord({ reviewedAt: new Date(2026, 2, day).getTime() });
+    await database.run(
+      "INSERT INTO lesson_completions VALUES ('id', 'guest', '1-hello', 9, 12, ?, 1)",
+      [new Date(2026, 2, 17).getTime()],
+    );
+
+    expect(await countStreakDays(database, 'guest', NOW)).toBe(3);
+  });
+
   test('ignores the logs of another owner', async () => {
     await gradeWord({ ownerId: 'account' });
 

@@ -1,21 +1,33 @@
 import { countReviews } from '@/data/cards/reviews';
-import { getCalendarDay } from '@/lib/calendar-day';
+import { countCompletions } from '@/data/lessons/completions';
+import { getCalendarDay, type TimeRange } from '@/lib/calendar-day';
 import type { SqlExecutor } from '@/lib/database/database';
 
 const DAYS_PER_QUERY = 32;
 
-/** Counts the consecutive days with a review. A today without one does not yet break the run. */
+/** Returns, for each of `days`, whether it has a review or a finished lesson. */
+async function checkActivity(
+  executor: SqlExecutor,
+  ownerId: string,
+  days: readonly TimeRange[],
+): Promise<boolean[]> {
+  const reviewCounts = await countReviews(executor, ownerId, days, 1);
+  const lessonCounts = await countCompletions(executor, ownerId, days);
+  return days.map((_, index) => reviewCounts[index] !== 0 || lessonCounts[index] !== 0);
+}
+
+/** Counts the consecutive active days. An inactive today does not yet break the run. */
 export async function countStreakDays(
   executor: SqlExecutor,
   ownerId: string,
   now: number,
 ): Promise<number> {
-  const [todayCount] = await countReviews(executor, ownerId, [getCalendarDay(now)], 1);
+  const [isTodayActive] = await checkActivity(executor, ownerId, [getCalendarDay(now)]);
   for (let pastDayCount = 0; ; pastDayCount += DAYS_PER_QUERY) {
     const days = Array.from({ length: DAYS_PER_QUERY }, (_, index) =>
       getCalendarDay(now, -1 - pastDayCount - index),
     );
-    const gapIndex = (await countReviews(executor, ownerId, days, 1)).indexOf(0);
-    if (gapIndex >= 0) return pastDayCount + gapIndex + (todayCount ? 1 : 0);
+    const gapIndex = (await checkActivity(executor, ownerId, days)).indexOf(false);
+    if (gapIndex >= 0) return pastDayCount + gapIndex + (isTodayActive ? 1 : 0);
   }
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Statistic } from '@/components';
 import { useFormatters } from '@/lib/i18n';
 
-import { useStreak } from '../data/use-review-logs';
+import { useStreak } from '../data/use-activity';
 
 /** Returns the streak as a tile for `StatTiles`. */
 export function useStreakStatistic(): Statistic {

@@ -11,7 +11,7 @@ import { calculateListProgress } from '@/modules/vocabulary';
 
 import { ForecastChart } from './ForecastChart';
 import { LevelProgress } from './LevelProgress';
-import { ReviewCalendar } from './ReviewCalendar';
+import { StudyCalendar } from './StudyCalendar';
 import { buildForecast } from '../logic/forecast';
 
 export function ProgressScreen() {
@@ -44,7 +44,7 @@ export function ProgressScreen() {
       </Hero>
       {cards.size === 0 && <DueCard />}
       <SectionTitle title={t('progress.calendar')} />
-      <ReviewCalendar now={now} />
+      <StudyCalendar now={now} />
       <SectionTitle title={t('progress.forecast')} />
       <ForecastChart forecast={buildForecast(cards.values(), now)} />
       <SectionTitle title={t('progress.levels')} />

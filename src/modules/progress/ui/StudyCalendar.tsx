@@ -6,17 +6,35 @@ import { Card, IconButton, Row, Text } from '@/components';
 import { isInRange, type TimeRange } from '@/lib/calendar-day';
 import { useFormatters, useInterfaceLanguage } from '@/lib/i18n';
 import { createStyles, radii, spacing } from '@/lib/theme';
-import { useReviewCounts } from '@/modules/practice';
+import { useLessonCounts, useReviewCounts } from '@/modules/practice';
 
 import { DAYS_PER_WEEK, getCalendarMonth } from '../logic/calendar';
 
 /** From this many reviews, a day is drawn in the strong color. */
 const HIGH_REVIEW_COUNT = 20;
 
-function DayCell({ day, reviewCount, now }: { day: TimeRange; reviewCount: number; now: number }) {
+interface Activity {
+  reviewCount: number;
+  lessonCount: number;
+}
+
+function useActivityText({ reviewCount, lessonCount }: Activity): string {
   const { t } = useTranslation();
+  const reviewText = t('progress.reviewCount', { count: reviewCount });
+  if (lessonCount === 0) return reviewText;
+  return `${reviewText} · ${t('progress.lessonCount', { count: lessonCount })}`;
+}
+
+interface DayCellProps extends Activity {
+  day: TimeRange;
+  now: number;
+}
+
+function DayCell({ day, reviewCount, lessonCount, now }: DayCellProps) {
+  const activityText = useActivityText({ reviewCount, lessonCount });
   const { formatDate, formatNumber } = useFormatters();
   const styles = useStyles();
+  const isActive = reviewCount + lessonCount > 0;
   const isHigh = reviewCount >= HIGH_REVIEW_COUNT;
   const activeColor = isHigh ? 'onFill' : 'primary';
 
@@ -24,17 +42,17 @@ function DayCell({ day, reviewCount, now }: { day: TimeRange; reviewCount: numbe
     <View
       accessible
       role="img"
-      aria-label={`${formatDate(day.start)}, ${t('progress.reviewCount', { count: reviewCount })}`}
+      aria-label={`${formatDate(day.start)}, ${activityText}`}
       style={[
         styles.day,
-        reviewCount > 0 && (isHigh ? styles.highDay : styles.lowDay),
+        isActive && (isHigh ? styles.highDay : styles.lowDay),
         isInRange(now, day) && styles.today,
       ]}
     >
       <Text
         variant="secondary"
-        weight={reviewCount > 0 ? 700 : 400}
-        color={reviewCount > 0 ? activeColor : 'textSecondary'}
+        weight={isActive ? 700 : 400}
+        color={isActive ? activeColor : 'textSecondary'}
         maxFontSizeMultiplier={1.3}
       >
         {formatNumber(new Date(day.start).getDate())}
@@ -43,16 +61,23 @@ function DayCell({ day, reviewCount, now }: { day: TimeRange; reviewCount: numbe
   );
 }
 
-export function ReviewCalendar({ now }: { now: number }) {
+export function StudyCalendar({ now }: { now: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useInterfaceLanguage();
   const [monthOffset, setMonthOffset] = useState(0);
   const { range, days } = getCalendarMonth(now, monthOffset, language);
   const reviewCounts = useReviewCounts(days) ?? [];
-  const monthCounts = days.map((day, index) =>
-    isInRange(day.start, range) ? (reviewCounts[index] ?? 0) : 0,
-  );
+  const lessonCounts = useLessonCounts(days) ?? [];
+  const sumMonth = (counts: number[]): number =>
+    days.reduce(
+      (sum, day, index) => sum + (isInRange(day.start, range) ? (counts[index] ?? 0) : 0),
+      0,
+    );
+  const monthText = useActivityText({
+    reviewCount: sumMonth(reviewCounts),
+    lessonCount: sumMonth(lessonCounts),
+  });
   const formats = useMemo(
     () => ({
       month: new Intl.DateTimeFormat(language, { month: 'long', year: 'numeric' }),
@@ -62,14 +87,12 @@ export function ReviewCalendar({ now }: { now: number }) {
   );
 
   return (
-    <Card testID="review-calendar">
+    <Card testID="study-calendar">
       <Row gap="sm">
         <View style={styles.titles}>
           <Text variant="cardTitle">{formats.month.format(range.start)}</Text>
-          <Text variant="secondary" size={13} color="textSecondary" testID="month-review-count">
-            {t('progress.reviewCount', {
-              count: monthCounts.reduce((sum, count) => sum + count, 0),
-            })}
+          <Text variant="secondary" size={13} color="textSecondary" testID="month-activity">
+            {monthText}
           </Text>
         </View>
         <IconButton
@@ -99,14 +122,21 @@ export function ReviewCalendar({ now }: { now: number }) {
         {days.map((day, index) => (
           <View key={day.start} style={styles.cell}>
             {isInRange(day.start, range) && (
-              <DayCell day={day} reviewCount={monthCounts[index] ?? 0} now={now} />
+              <DayCell
+                day={day}
+                reviewCount={reviewCounts[index] ?? 0}
+                lessonCount={lessonCounts[index] ?? 0}
+                now={now}
+              />
             )}
           </View>
         ))}
       </View>
       <Row gap="sm" justify="flex-end" wraps aria-hidden>
         <View style={[styles.swatch, styles.lowDay]} />
-        <Text variant="caption" color="textSecondary">{`1–${HIGH_REVIEW_COUNT - 1}`}</Text>
+        <Text variant="caption" color="textSecondary">
+          {t('progress.studied')}
+        </Text>
         <View style={[styles.swatch, styles.highDay]} />
         <Text variant="caption" color="textSecondary">
           {t('progress.manyReviews', { minimum: HIGH_REVIEW_COUNT })}

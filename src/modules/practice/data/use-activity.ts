@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 
 import { useCards, useOwnerId } from '@/data/cards';
 import { countReviews } from '@/data/cards/reviews';
+import { countCompletions } from '@/data/lessons/completions';
 import { useRuntime } from '@/data/runtime-context';
 import { useProgressQueryKey } from '@/data/sync';
 import { getCalendarDay, type TimeRange } from '@/lib/calendar-day';
@@ -11,8 +12,8 @@ import { useNow } from '@/lib/use-now';
 
 import { countStreakDays } from './streak';
 
-/** Reads the current owner's logs, and reads them again after a sync or a grade. */
-function useLogQuery<Data>(
+/** Reads the current owner's rows, and reads them again after a sync, a lesson or a grade. */
+function useActivityQuery<Data>(
   key: string,
   read: (executor: SqlExecutor, ownerId: string) => Promise<Data>,
 ): Data | undefined {
@@ -22,7 +23,7 @@ function useLogQuery<Data>(
   const previousCards = useRef(cards);
 
   const { data, refetch } = useQuery({
-    queryKey: useProgressQueryKey('review-logs', key),
+    queryKey: useProgressQueryKey('activity', key),
     queryFn: () => read(database, ownerId),
     staleTime: 0,
   });
@@ -36,17 +37,24 @@ function useLogQuery<Data>(
   return data;
 }
 
-/** Returns the number of consecutive days with a review, or undefined while it is read. */
+/** Returns the number of consecutive days with a review or a lesson, or undefined while it is read. */
 export function useStreak(): number | undefined {
   const today = getCalendarDay(useNow());
-  return useLogQuery(`streak-${today.start}`, (executor, ownerId) =>
+  return useActivityQuery(`streak-${today.start}`, (executor, ownerId) =>
     countStreakDays(executor, ownerId, today.start),
   );
 }
 
 /** Returns the number of reviews on each of `days`, or undefined while they are read. */
 export function useReviewCounts(days: readonly TimeRange[]): number[] | undefined {
-  return useLogQuery(JSON.stringify(days), (executor, ownerId) =>
+  return useActivityQuery(`reviews-${JSON.stringify(days)}`, (executor, ownerId) =>
     countReviews(executor, ownerId, days),
+  );
+}
+
+/** Returns the number of finished lessons on each of `days`, or undefined while they are read. */
+export function useLessonCounts(days: readonly TimeRange[]): number[] | undefined {
+  return useActivityQuery(`lessons-${JSON.stringify(days)}`, (executor, ownerId) =>
+    countCompletions(executor, ownerId, days),
   );
 }
