@@ -73,6 +73,25 @@ test('a lesson', async ({ app, capture }) => {
   });
 });
 
+test('an unfinished lesson', async ({ app, capture }) => {
+  await app.open('/lessons');
+  await app.tap('lesson-1-hello');
+  await app.tap('start-lesson');
+  await playUntil(app, 'step-matching');
+  await app.tap('close-screen');
+  await app.tap('confirm');
+  // The attempt is offered only in the meaning language that it was stored in.
+  async function restoreMeaningLanguage(testId) {
+    await app.updateSettings({ meaningLanguage: 'en' });
+    await expect(app.get(testId)).toBeVisible();
+  }
+  await capture('lessons-unfinished', {
+    prepare: () => restoreMeaningLanguage('start-next-lesson'),
+  });
+  await app.tap('lesson-1-hello');
+  await capture('lesson-resume', { prepare: () => restoreMeaningLanguage('resume-lesson') });
+});
+
 test('an advanced lesson', async ({ app, capture }) => {
   await app.open('/lessons/7-9-faults-7', { account: { tier: 'plus' } });
   await capture('lesson-advanced-intro');
@@ -92,4 +111,6 @@ test('the list opens at the next lesson of a long level', async ({ app, capture 
   await app.open('/lessons', { session: app.session });
   await expect(app.get('lesson-7-9-crime-4')).toBeInViewport();
   await capture('lessons-advanced-in-progress');
+  await app.navigate('/progress');
+  await capture('progress-with-lesson');
 });

@@ -21,7 +21,7 @@ async function copyGuestRows(transaction: SqlExecutor, copy: GuestCopy): Promise
 }
 
 export async function deleteProgress(transaction: SqlExecutor, ownerId: string): Promise<void> {
-  for (const table of SYNCED_TABLES) {
+  for (const table of [...SYNCED_TABLES, 'unfinished_lessons']) {
     await transaction.run(`DELETE FROM ${table} WHERE owner_id = ?`, [ownerId]);
   }
 }
@@ -36,6 +36,10 @@ export async function claimGuestRows(
   for (const targetOwnerId of hasSyncedBefore ? [userId, getBackupOwnerId(userId)] : [userId]) {
     await copyGuestRows(transaction, { sourceOwnerId: GUEST_OWNER_ID, targetOwnerId, mergeId });
   }
+  await transaction.run(
+    'UPDATE OR REPLACE unfinished_lessons SET owner_id = ? WHERE owner_id = ?',
+    [userId, GUEST_OWNER_ID],
+  );
   await deleteProgress(transaction, GUEST_OWNER_ID);
 }
 

@@ -63,4 +63,11 @@ export const MIGRATIONS: string[] = [
   );
   CREATE TABLE unfinished_tests (owner_id TEXT PRIMARY KEY, test_json TEXT NOT NULL) WITHOUT ROWID`,
   'CREATE INDEX lesson_completions_by_time ON lesson_completions (owner_id, completed_at)',
+  `CREATE TABLE unfinished_lessons (
+    owner_id TEXT NOT NULL,
+    lesson_id TEXT NOT NULL,
+    meaning_language TEXT NOT NULL,
+    attempt_json TEXT NOT NULL,
+    PRIMARY KEY (owner_id, lesson_id)
+  )`,
 ];

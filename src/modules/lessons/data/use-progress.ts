@@ -35,18 +35,31 @@ export function useSaveLessonResult() {
   const { cards, database } = useRuntime();
   const ownerId = useOwnerId();
   const queryClient = useQueryClient();
-  // The streak and the calendar also read completions.
+  // The result also changes the streak, the calendar and the unfinished attempt.
   const queryKey = useProgressQueryKey();
   const requestSync = useRequestSync();
   return useMutation({
     async mutationFn({ completionId, lessonId, wordIds, correctCount }: LessonResult) {
       await cards.addWords(wordIds);
-      await database.run(
-        `INSERT OR IGNORE INTO lesson_completions
+      await database.runTransaction(async (transaction) => {
+        await transaction.run(
+          `INSERT OR IGNORE INTO lesson_completions
            (id, owner_id, lesson_id, correct_count, word_count, completed_at, is_dirty)
          VALUES (?, ?, ?, ?, ?, ?, 1)`,
-        [completionId, ownerId, lessonId, correctCount, wordIds.length, cards.clock.createStamp()],
-      );
+          [
+            completionId,
+            ownerId,
+            lessonId,
+            correctCount,
+            wordIds.length,
+            cards.clock.createStamp(),
+          ],
+        );
+        await transaction.run(
+          'DELETE FROM unfinished_lessons WHERE owner_id = ? AND lesson_id = ?',
+          [ownerId, lessonId],
+        );
+      });
     },
     meta: { showsOwnError: true },
     onSuccess() {

@@ -17,6 +17,9 @@ import { formatLevelName, type Word } from '@/data/dictionary';
 import type { GrammarNote, Lesson } from '@/data/lessons/types';
 import { createStyles, radii, shadows, spacing } from '@/lib/theme';
 
+import { useUnfinishedAttempt } from '../data/use-unfinished-attempt';
+import type { Attempt } from '../logic/attempt';
+
 function NoteCard({ note }: { note: GrammarNote }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -44,17 +47,41 @@ interface LessonIntroProps {
   words: Word[];
   note: GrammarNote | null;
   onStart: () => void;
+  onResume: (attempt: Attempt) => void;
 }
 
-export function LessonIntro({ lesson, words, note, onStart }: LessonIntroProps) {
+export function LessonIntro({ lesson, words, note, onStart, onResume }: LessonIntroProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { data: attempt, isPending } = useUnfinishedAttempt(lesson.id);
+
+  function renderActions() {
+    if (isPending) return null;
+    if (!attempt) {
+      return <Button label={t('lessons.start')} onPress={onStart} testID="start-lesson" />;
+    }
+    return (
+      <>
+        <Button
+          label={t('lessons.resumeAtStep', {
+            position: attempt.currentIndex + 1,
+            total: attempt.steps.length,
+          })}
+          onPress={() => onResume(attempt)}
+          testID="resume-lesson"
+        />
+        <Button
+          variant="plain"
+          label={t('lessons.restart')}
+          onPress={onStart}
+          testID="restart-lesson"
+        />
+      </>
+    );
+  }
+
   return (
-    <Screen
-      testID="lesson-intro"
-      header={<ScreenHeader exit="close" />}
-      footer={<Button label={t('lessons.start')} onPress={onStart} testID="start-lesson" />}
-    >
+    <Screen testID="lesson-intro" header={<ScreenHeader exit="close" />} footer={renderActions()}>
       <Row gap="lg" style={styles.heading}>
         <IconTile glyph={lesson.glyph} size={68} accent="info" />
         <View style={styles.titles}>

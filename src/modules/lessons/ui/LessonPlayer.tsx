@@ -10,6 +10,7 @@ import { LessonIntro } from './LessonIntro';
 import { LessonSummary } from './LessonSummary';
 import { useLessonContent } from '../data/use-content';
 import { useSaveLessonResult } from '../data/use-progress';
+import { useSaveUnfinishedAttempt } from '../data/use-unfinished-attempt';
 import { completeStep, createAttempt, type Attempt } from '../logic/attempt';
 import { generateSteps } from '../logic/generator';
 import { FillView } from './steps/FillView';
@@ -24,6 +25,7 @@ export function LessonPlayer({ lesson }: { lesson: Lesson }) {
   const dictionary = useDictionary();
   const examplesByWordId = useExamples();
   const saveMutation = useSaveLessonResult();
+  const saveUnfinishedAttempt = useSaveUnfinishedAttempt(lesson.id);
   const [completionId] = useState(() => randomUUID());
   const [attempt, setAttempt] = useState<Attempt | null>(null);
   const [isAudioSkipped, setIsAudioSkipped] = useState(false);
@@ -35,7 +37,7 @@ export function LessonPlayer({ lesson }: { lesson: Lesson }) {
   }
 
   function saveResult({ missedWordIds }: Attempt): void {
-    const correctCount = wordIds.length - missedWordIds.length;
+    const correctCount = wordIds.filter((wordId) => !missedWordIds.includes(wordId)).length;
     saveMutation.mutate({ completionId, lessonId: lesson.id, wordIds, correctCount });
   }
 
@@ -43,6 +45,7 @@ export function LessonPlayer({ lesson }: { lesson: Lesson }) {
     const nextAttempt = completeStep(currentAttempt, missedWordIds, Math.random);
     setAttempt(nextAttempt);
     if (nextAttempt.currentIndex === nextAttempt.steps.length) saveResult(nextAttempt);
+    else saveUnfinishedAttempt(nextAttempt);
   }
 
   function renderAttempt(currentAttempt: Attempt) {
@@ -86,7 +89,15 @@ export function LessonPlayer({ lesson }: { lesson: Lesson }) {
   }
 
   if (!attempt) {
-    return <LessonIntro lesson={lesson} words={words} note={note} onStart={startLesson} />;
+    return (
+      <LessonIntro
+        lesson={lesson}
+        words={words}
+        note={note}
+        onStart={startLesson}
+        onResume={setAttempt}
+      />
+    );
   }
   return (
     <>

@@ -1,9 +1,9 @@
-import { SAMPLE_PROFILE } from '@dev/api/routes/account';
+import { SAMPLE_PROFILE, SAMPLE_TOKENS } from '@dev/api/routes/account';
 import { getCorrectPresses } from '@tests/support/lesson-answers';
 import { readContent } from '@tests/support/read-content';
 import { advanceTime, renderApp } from '@tests/support/render-app';
 import { createTestServices } from '@tests/support/test-services';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { loadContent } from '@/data/dictionary';
 import { createRandom } from '@/lib/random';
@@ -29,6 +29,13 @@ async function playUntil(...endIds) {
     await press('continue');
   }
   return seenIds;
+}
+
+async function missFirstQuestion() {
+  await playUntil('step-question');
+  const [correctId] = await getCorrectPresses(listTestIds());
+  await press(listTestIds().find((id) => id.startsWith('option-') && id !== correctId));
+  await press('continue');
 }
 
 async function startLesson(options = {}) {
@@ -136,10 +143,7 @@ test('the note is in the meaning language and the title in the interface languag
 
 test('a finished lesson stores its score and puts its words into study', async () => {
   const app = await startLesson();
-  await playUntil('step-question');
-  const [correctId] = await getCorrectPresses(listTestIds());
-  await press(listTestIds().find((id) => id.startsWith('option-') && id !== correctId));
-  await press('continue');
+  await missFirstQuestion();
 
   const seenIds = await playUntil('lesson-summary');
 
@@ -192,7 +196,7 @@ test('skipping audio replaces the listening question', async () => {
   expect(screen.getByTestId('meaning-to-hanzi')).toBeOnTheScreen();
 });
 
-test('leaving a lesson that Home opened asks first and stores nothing', async () => {
+test('leaving a lesson that Home opened asks first and stores no score', async () => {
   const app = await renderApp();
   await press('lesson-1-hello');
   await press('start-lesson');
@@ -210,4 +214,83 @@ test('leaving a lesson that a link opened asks first', async () => {
   await press('close-screen');
 
   expect(await screen.findByTestId('confirm')).toBeOnTheScreen();
+});
+
+describe('an unfinished lesson', () => {
+  async function completeFirstStep() {
+    const app = await startLesson();
+    await press('continue');
+    return app;
+  }
+
+  function relaunchApp({ services, view }, options = {}) {
+    view.unmount();
+    return renderApp({ url: '/lessons/1-hello', services, ...options });
+  }
+
+  test('resumes at its step after the app is killed', async () => {
+    await relaunchApp(await completeFirstStep());
+
+    await press('resume-lesson');
+
+    expect(screen.getByTestId('exercise-counter')).toHaveTextContent(/^2\//);
+  });
+
+  test('keeps its misses in the score', async () => {
+    const firstApp = await startLesson();
+    await missFirstQuestion();
+    const app = await relaunchApp(firstApp);
+
+    await press('resume-lesson');
+    await playUntil('lesson-summary');
+
+    expect(await selectScores(app)).toEqual([{ correct_count: 11, word_count: 12 }]);
+  });
+
+  test('can be started over', async () => {
+    await relaunchApp(await completeFirstStep());
+
+    await press('restart-lesson');
+
+    expect(screen.getByTestId('exercise-counter')).toHaveTextContent(/^1\//);
+  });
+
+  test('is offered by the highlighted card after leaving', async () => {
+    await renderApp({ url: '/lessons' });
+    for (const testId of ['lesson-1-hello', 'start-lesson', 'continue']) await press(testId);
+
+    await press('close-screen');
+    await press('confirm');
+
+    expect(await screen.findByTestId('lesson-1-hello')).toHaveTextContent(/Continue lesson/);
+  });
+
+  test('moves to the account at sign-in', async () => {
+    const { runtime } = await completeFirstStep();
+
+    await act(() => runtime.session.start(SAMPLE_TOKENS));
+
+    expect(await screen.findByTestId('resume-lesson')).toBeOnTheScreen();
+  });
+
+  test('is deleted when it is finished', async () => {
+    const app = await startLesson();
+    await playUntil('lesson-summary');
+
+    await relaunchApp(app);
+
+    expect(await screen.findByTestId('start-lesson')).toBeOnTheScreen();
+  });
+
+  test('is deleted by a progress reset', async () => {
+    await relaunchApp(await completeFirstStep(), { prepare: ({ sync }) => sync.resetProgress() });
+
+    expect(await screen.findByTestId('start-lesson')).toBeOnTheScreen();
+  });
+
+  test('starts over in another meaning language', async () => {
+    await relaunchApp(await completeFirstStep(), { settings: { meaningLanguage: 'es' } });
+
+    expect(await screen.findByTestId('start-lesson')).toBeOnTheScreen();
+  });
 });

@@ -6,7 +6,20 @@ import type { Lesson } from '@/data/lessons/types';
 import { spacing } from '@/lib/theme';
 
 import { useLessonAccess } from '../../data/use-lesson-access';
+import { useUnfinishedAttempt } from '../../data/use-unfinished-attempt';
 import type { Score } from '../../logic/progress';
+
+function LessonAction({ lessonId, isLocked }: { lessonId: string; isLocked: boolean }) {
+  const { t } = useTranslation();
+  const unlockedLabel = t(useUnfinishedAttempt(lessonId).data ? 'lessons.resume' : 'lessons.start');
+  return (
+    <DecorativeButton
+      label={isLocked ? t('lessons.unlock') : unlockedLabel}
+      variant={isLocked ? 'premium' : 'primary'}
+      testID="start-next-lesson"
+    />
+  );
+}
 
 interface LessonCardProps {
   lesson: Lesson;
@@ -57,13 +70,7 @@ export function LessonCard({ lesson, score, isNext = false, isPrimary = false }:
         </View>
         {renderAccessory()}
       </Row>
-      {isPrimary && (
-        <DecorativeButton
-          label={t(isLocked ? 'lessons.unlock' : 'lessons.start')}
-          variant={isLocked ? 'premium' : 'primary'}
-          testID="start-next-lesson"
-        />
-      )}
+      {isPrimary && <LessonAction lessonId={lesson.id} isLocked={isLocked} />}
     </Card>
   );
 }
