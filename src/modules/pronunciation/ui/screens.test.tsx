@@ -163,7 +163,7 @@ describe('the listening drill offline', () => {
     const { services } = await openDrill([]);
     expect(screen.getByTestId('tones-no-audio')).toBeOnTheScreen();
 
-    act(() => services.connectivity.setIsOnline(true));
+    await act(async () => services.connectivity.setIsOnline(true));
 
     expect(screen.getByTestId('exercise-counter')).toHaveTextContent('1/10');
   });

@@ -36,9 +36,9 @@ function createSlowUpload() {
   return { upload, handlers };
 }
 
-function sendReplyEvent(api) {
+async function sendReplyEvent(api) {
   const { tokens, englishText, audioUrl } = SAMPLE_TURN.reply;
-  act(() => {
+  await act(async () => {
     api.sendEvent({ type: 'reply', turnId: mockTurnId, reply: { tokens, englishText, audioUrl } });
   });
 }
@@ -171,7 +171,7 @@ describe('the socket', () => {
     const { api, services } = await openTalk({ handlers });
     await holdMicrophone();
 
-    sendReplyEvent(api);
+    await sendReplyEvent(api);
 
     expect(services.player.play).toHaveBeenLastCalledWith(SAMPLE_TURN.reply.audioUrl, 1);
   });
@@ -180,7 +180,7 @@ describe('the socket', () => {
     const { upload, handlers } = createSlowUpload();
     const { api, services } = await openTalk({ handlers });
     await holdMicrophone();
-    sendReplyEvent(api);
+    await sendReplyEvent(api);
     services.player.play.mockClear();
 
     upload.finishUpload();
@@ -194,7 +194,7 @@ describe('the socket', () => {
     const { upload, handlers } = createSlowUpload();
     const { api } = await openTalk({ handlers });
     await holdMicrophone();
-    sendReplyEvent(api);
+    await sendReplyEvent(api);
     jest.requireMock('expo-crypto').randomUUID.mockReturnValueOnce('second-turn');
 
     await holdMicrophone();
