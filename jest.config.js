@@ -23,6 +23,9 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first screen test of a run also waits for Babel to transform the whole app.
   testTimeout: 120_000,
+  // Screen tests grow a worker to several gigabytes, which it cannot free within Jest's 500 ms exit
+  // timeout. A worker above this limit is restarted between test files.
+  workerIdleMemoryLimit: '768MB',
   projects: [
     createPlatformProject('ios'),
     createPlatformProject('android'),
