@@ -73,6 +73,41 @@ export class AppDriver {
     await this.page.evaluate((values) => window.kailiao.updateDevSettings(values), changes);
   }
 
+  /**
+   * Records each distinct text of the element `testId`, or each value of its `attribute`, until the
+   * page reloads. Returns the function that reads them in order. Unlike polling, it misses no
+   * short-lived value.
+   */
+  async recordValues(testId: string, attribute?: string) {
+    const handle = await this.page.evaluateHandle(
+      (target) => {
+        const values = new Set<string>();
+        new MutationObserver(() => {
+          for (const element of document.querySelectorAll(`[data-testid="${target.testId}"]`)) {
+            const value = target.attribute
+              ? element.getAttribute(target.attribute)
+              : element.textContent;
+            if (value) values.add(value);
+          }
+        }).observe(document.body, {
+          subtree: true,
+          childList: true,
+          characterData: true,
+          attributes: true,
+        });
+        return values;
+      },
+      { testId, attribute },
+    );
+    return () => handle.evaluate((values) => [...values]);
+  }
+
+  /** Returns the seconds that the countdown `testId` shows. */
+  async readCountdown(testId: string) {
+    const [, minutes, seconds] = (await this.get(testId).textContent()).match(/(\d+):(\d\d)/);
+    return Number(minutes) * 60 + Number(seconds);
+  }
+
   getPlayedAudio() {
     return this.page.evaluate(() => window.kailiao.playedAudio);
   }

@@ -1,5 +1,5 @@
 import { expect, test } from '../browser/fixtures';
-import { endTalk } from '../browser/talk-steps';
+import { endTalk, expectInitialCountdown } from '../browser/talk-steps';
 
 async function buySelectedPlan(app) {
   await app.tap('purchase');
@@ -20,8 +20,7 @@ test('acceptance 6: a second talk opens the Paywall and starts after a purchase'
   app,
 }) => {
   await app.open('/talk', { account: {} });
-  await startFirstTalk(app);
-  await expect(app.get('talk-countdown')).toHaveText(/10:00|9:5\d/);
+  await expectInitialCountdown(app, '10:00 left', () => startFirstTalk(app));
   expect((await app.callServer('GET', '/me')).trialUsed).toBe(true);
   await endTalk(app);
   await app.tap('close-screen');
@@ -29,9 +28,8 @@ test('acceptance 6: a second talk opens the Paywall and starts after a purchase'
   await app.tap('start-talk');
   await expect(app.getText('Keep talking with your tutor')).toBeVisible();
   await buySelectedPlan(app);
-  await app.tap('start-talk');
 
-  await expect(app.get('talk-countdown')).toHaveText(/15:00|14:5\d/);
+  await expectInitialCountdown(app, '15:00 left', () => app.tap('start-talk'));
 });
 
 test('acceptance 9: 1,200 seconds of Ultimate give a 20:00 limit after a purchase', async ({
@@ -45,9 +43,8 @@ test('acceptance 9: 1,200 seconds of Ultimate give a 20:00 limit after a purchas
 
   await app.page.goto('/talk');
   await expect(app.get('lobby-talk-limit')).toContainText('20:00');
-  await startFirstTalk(app);
 
-  await expect(app.get('talk-countdown')).toHaveText(/20:00|19:5\d/);
+  await expectInitialCountdown(app, '20:00 left', () => startFirstTalk(app));
 });
 
 test('a guest signs in, buys Plus, upgrades at once and downgrades at renewal', async ({ app }) => {

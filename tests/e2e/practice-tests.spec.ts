@@ -53,11 +53,13 @@ test('a test survives a relaunch, and its result reaches another device', async 
   await showNextQuestion(app);
   const selectedOption = await answerQuestion(app, { isCorrect: false });
   await expect.poll(() => countSavedAnswers(app)).toBe(2);
+  await expect.poll(() => app.readCountdown('test-countdown')).toBeLessThanOrEqual(295);
+  const remainingSeconds = await app.readCountdown('test-countdown');
 
   await app.page.reload();
   await expect(app.get('exercise-counter')).toHaveText('2/20', { timeout: 60_000 });
   await expect(selectedOption).toBeChecked();
-  await expect(app.get('test-countdown')).not.toHaveText('5:00');
+  expect(await app.readCountdown('test-countdown')).toBeLessThanOrEqual(remainingSeconds);
   await submitTest(app);
   await expect
     .poll(async () => (await app.callServer('GET', '/sync/test-attempts')).attempts)

@@ -1,5 +1,5 @@
 import { expect, test } from '../browser/fixtures';
-import { endTalk, startTalk } from '../browser/talk-steps';
+import { endTalk, expectInitialCountdown, startTalk } from '../browser/talk-steps';
 
 test('acceptance 5: a guest who taps Talk sees Sign in', async ({ app }) => {
   await app.open();
@@ -13,11 +13,9 @@ test('acceptance 6: the trial counts down from 10:00, and a second talk opens th
   app,
 }) => {
   await app.open('/talk', { account: {} });
-  await app.tap('start-talk');
-  await app.tap('confirm');
 
-  await app.page.waitForFunction(() => document.body.textContent.includes('10:00 left'));
-  await expect(app.get('talk-countdown')).toHaveText(/^9:5\d left$/);
+  await expectInitialCountdown(app, '10:00 left', () => startTalk(app));
+  await expect.poll(() => app.readCountdown('talk-countdown')).toBeLessThan(600);
   expect((await app.callServer('GET', '/me')).trialUsed).toBe(true);
 
   await endTalk(app);
@@ -44,10 +42,8 @@ test('acceptance 9: Ultimate with 1,200 seconds left has a limit of 20:00', asyn
   await app.open('/talk', { account: { tier: 'ultimate', secondsRemaining: 1200 } });
   await expect(app.get('lobby-talk-limit')).toContainText('20:00');
 
-  await app.tap('start-talk');
-  await app.tap('confirm');
+  await expectInitialCountdown(app, '20:00 left', () => startTalk(app));
 
-  await app.page.waitForFunction(() => document.body.textContent.includes('20:00 left'));
   const { activeTalkId } = await app.callServer('GET', '/me');
   expect((await app.callServer('GET', `/talks/${activeTalkId}`)).maxSeconds).toBe(1200);
 });
@@ -55,7 +51,7 @@ test('acceptance 9: Ultimate with 1,200 seconds left has a limit of 20:00', asyn
 test('revoking the microphone ends the talk and keeps the seconds used', async ({ app }) => {
   await app.open('/talk', { account: { tier: 'plus' } });
   await startTalk(app);
-  await expect(app.get('talk-countdown')).toHaveText(/^14:5[0-7] left$/);
+  await expect.poll(() => app.readCountdown('talk-countdown')).toBeLessThanOrEqual(897);
 
   await app.updateDevSettings({ isMicrophoneDenied: true });
   await app.holdMicrophone();

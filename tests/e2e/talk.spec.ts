@@ -59,7 +59,7 @@ test('at zero the tutor says goodbye and the recap opens', async ({ app }) => {
   await startTalk(app);
 
   await expect(app.get('recap-screen')).toBeVisible({ timeout: 45_000 });
-  expect(await app.getPlayedAudio()).toHaveLength(2);
+  await expect.poll(() => app.getPlayedAudio()).toHaveLength(2);
   expect((await app.callServer('GET', '/me')).entitlement.secondsRemaining).toBe(0);
 });
 

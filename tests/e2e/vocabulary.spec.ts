@@ -48,22 +48,18 @@ test('acceptance 4: offline, audio that was played once plays and the strokes an
   await expect.poll(() => app.getPlayedAudio()).toHaveLength(1);
   expect((await app.getPlayedAudio())[0].durationSeconds).toBeGreaterThan(0.3);
 
+  const readDashOffsets = await app.recordValues('animated-stroke', 'stroke-dashoffset');
+  const readCounters = await app.recordValues('stroke-counter');
   await app.tap('replay-strokes');
-  const dashOffsets = new Set();
-  await expect
-    .poll(
-      async () => {
-        const stroke = app.page.getByTestId('animated-stroke');
-        dashOffsets.add(await stroke.getAttribute('stroke-dashoffset'));
-        return dashOffsets.size;
-      },
-      { intervals: [30] },
-    )
-    .toBeGreaterThan(5);
-  await expect(app.get('stroke-counter')).toContainText('脑');
+  await expect.poll(readCounters).toContain('脑 · 10 of 10');
+  // Without animation, each of the 15 strokes would have one offset, and then 0.
+  expect((await readDashOffsets()).length).toBeGreaterThan(16);
 
+  const readToasts = await app.recordValues('toast');
   await app.tap('play-example-audio');
-  await expect(app.get('toast')).toHaveText(/Audio unavailable offline/);
+  await expect
+    .poll(readToasts)
+    .toContainEqual(expect.stringContaining('Audio unavailable offline'));
 });
 
 test('search, meanings and strokes work with the server stopped', async ({ app }) => {
@@ -76,8 +72,9 @@ test('search, meanings and strokes work with the server stopped', async ({ app }
 
   await expect(app.get('word-pinyin')).toHaveText('xuéxiào');
   await expect(app.get('han-viet')).toContainText('học hiệu');
+  const readCounters = await app.recordValues('stroke-counter');
   await app.tap('replay-strokes');
-  await expect(app.get('stroke-counter')).toContainText('of 8');
+  await expect.poll(readCounters).toContainEqual(expect.stringContaining('of 8'));
 });
 
 test('a stopped download keeps its files and resumes with the rest', async ({ app }) => {

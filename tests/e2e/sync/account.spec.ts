@@ -45,6 +45,9 @@ test('acceptance 11: 50 cards reviewed on device A appear on device B after sign
   await deviceA.tap('keep-going');
   await reviewRound(deviceA, 20);
   await deviceA.tap('finish-practice');
+  await expect
+    .poll(async () => (await readReviewedCards(deviceA)).filter((card) => card.is_dirty))
+    .toEqual([]);
   await deviceA.tap('open-settings');
   await expect(deviceA.get('sync-status')).toContainText('Everything is synced');
 
@@ -52,9 +55,8 @@ test('acceptance 11: 50 cards reviewed on device A appear on device B after sign
   await deviceB.open();
   await signInFromSettings(deviceB, 'Returning learner');
 
-  const cards = await readReviewedCards(deviceB);
-  expect(cards).toHaveLength(REVIEWED_CARD_COUNT);
-  expect(cards).toEqual(await readReviewedCards(deviceA));
+  await expect.poll(() => readReviewedCards(deviceB)).toHaveLength(REVIEWED_CARD_COUNT);
+  expect(await readReviewedCards(deviceB)).toEqual(await readReviewedCards(deviceA));
   await deviceB.tap('close-screen');
   await expect(deviceB.get('streak')).toContainText('1');
   await deviceB.page.context().close();
@@ -63,10 +65,11 @@ test('acceptance 11: 50 cards reviewed on device A appear on device B after sign
 test('a guest’s words follow them into an account, export, and go with it', async ({ app }) => {
   await app.open('/words/dian4nao3');
   await app.tap('add-word');
+  await expect(app.get('remove-word')).toBeVisible();
   await signInFromSettings(app, 'New learner');
-  expect((await app.callServer('GET', '/sync/cards')).cards).toMatchObject([
-    { wordId: 'dian4nao3' },
-  ]);
+  await expect
+    .poll(async () => (await app.callServer('GET', '/sync/cards')).cards)
+    .toMatchObject([{ wordId: 'dian4nao3' }]);
 
   const downloadPromise = app.page.waitForEvent('download');
   await app.tap('export-words');

@@ -8,6 +8,7 @@ import { FaultyNetwork } from './faulty-network';
 import { Simulation } from './simulation';
 import { SERVER_URL } from '../../browser/environment';
 
+const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 /** Set `SYNC_SEEDS=4,5,6` to run others. */
 const SEEDS = process.env.SYNC_SEEDS?.split(',').map(Number) ?? [1, 2];
@@ -74,10 +75,10 @@ for (const hasSyncedBefore of [true, false]) {
     const account = await createAccount();
     const [fastDevice, device] = [await createDevice({ account }), await createDevice({ account })];
     if (hasSyncedBefore) await fastDevice.synchronize();
-    fastDevice.clockSkewMs = DAY_MS;
+    // The first review is dated a minute earlier, which exceeds the error of any measured offset.
+    fastDevice.clockSkewMs = DAY_MS - MINUTE_MS;
     await fastDevice.reviewWord('ni3', 1);
-    // The measured offset is only as exact as the request is fast.
-    await new Promise((resolve) => setTimeout(resolve, 1000));
+    fastDevice.clockSkewMs = DAY_MS;
     const { card } = await device.reviewWord('ni3', 4);
 
     await synchronizeInOrder(device, fastDevice, device);
