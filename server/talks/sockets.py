@@ -21,9 +21,11 @@ from talks.models import Talk, Turn
 from talks.serializers.events import ReplyEventSerializer, TranscriptEventSerializer
 
 TICKET_LIFETIME_SECONDS = 30
-PUBLISH_TIMEOUT_SECONDS = 2
+PUBLISH_TIMEOUT_SECONDS = 10
 
 logger = logging.getLogger(__name__)
+# The event loop holds only weak references to its tasks.
+sending_tasks: set[asyncio.Task[None]] = set()
 
 
 def create_ticket(talk: Talk) -> str:
@@ -79,8 +81,12 @@ class SocketPublisher:
         _publish_event(turn.talk_id, ReplyEventSerializer(turn, context=self.context).data)
 
 
-def _publish_event(talk_id: UUID, event: dict[str, Any]) -> None:
-    async_to_sync(_send_to_group)(talk_id, event)
+@async_to_sync
+async def _publish_event(talk_id: UUID, event: dict[str, Any]) -> None:
+    """Starts sending `event` on the server's event loop. The turn does not wait for Redis."""
+    task = asyncio.create_task(_send_to_group(talk_id, event))
+    sending_tasks.add(task)
+    task.add_done_callback(sending_tasks.discard)
 
 
 async def _send_to_group(talk_id: UUID, event: dict[str, Any]) -> None:
