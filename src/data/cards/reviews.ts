@@ -1,6 +1,3 @@
-import type { TimeRange } from '@/lib/calendar-day';
-import type { SqlExecutor } from '@/lib/database/database';
-
 import type { CardStore } from './card-store';
 import { selectCards } from './card-table';
 import type { Grade, ReviewMode } from './review-types';
@@ -66,25 +63,4 @@ export async function undoReview(cards: CardStore, review: SavedReview): Promise
     return deletedLogs.length > 0 ? [{ ...previousCard, isDirty: true }] : [];
   });
   return restoredCards.length > 0;
-}
-
-/** Returns the owner's number of reviews in each of `ranges`, counted up to `maximumCount`. */
-export async function countReviews(
-  executor: SqlExecutor,
-  ownerId: string,
-  ranges: readonly TimeRange[],
-  maximumCount = Number.MAX_SAFE_INTEGER,
-): Promise<number[]> {
-  const rows = await executor.select<{ reviewCount: number }>(
-    `SELECT (
-       SELECT count(*) FROM (
-         SELECT 1 FROM review_logs
-         WHERE owner_id = ? AND reviewed_at >= value ->> 'start' AND reviewed_at < value ->> 'end'
-         LIMIT ?
-       )
-     ) AS reviewCount
-     FROM json_each(?) ORDER BY key`,
-    [ownerId, maximumCount, JSON.stringify(ranges)],
-  );
-  return rows.map((row) => row.reviewCount);
 }

@@ -3,7 +3,8 @@ import { openSqlConnection } from '@tests/support/sql-connection';
 import { createCardStore } from '@/data/cards/card-store';
 import { selectCards } from '@/data/cards/card-table';
 import { Grade } from '@/data/cards/review-types';
-import { countReviews, saveReview, undoReview } from '@/data/cards/reviews';
+import { saveReview, undoReview } from '@/data/cards/reviews';
+import { countRowsByRange } from '@/data/count-rows';
 import { createStampClock } from '@/data/cards/stamp-clock';
 import { createDatabase, MIGRATIONS } from '@/lib/database';
 
@@ -97,7 +98,7 @@ test('a range counts the reviews from its start up to its end', async () => {
     { start: 0, end: NOW },
   ];
 
-  expect(await countReviews(database, 'guest', ranges)).toEqual([2, 0]);
+  expect(await countRowsByRange(database, 'review_logs', 'guest', ranges)).toEqual([2, 0]);
 });
 
 describe('the streak', () => {

@@ -1,5 +1,4 @@
-import { countReviews } from '@/data/cards/reviews';
-import { countCompletions } from '@/data/lessons/completions';
+import { countRowsByRange } from '@/data/count-rows';
 import { getCalendarDay, type TimeRange } from '@/lib/calendar-day';
 import type { SqlExecutor } from '@/lib/database/database';
 
@@ -11,8 +10,8 @@ async function checkActivity(
   ownerId: string,
   days: readonly TimeRange[],
 ): Promise<boolean[]> {
-  const reviewCounts = await countReviews(executor, ownerId, days, 1);
-  const lessonCounts = await countCompletions(executor, ownerId, days);
+  const reviewCounts = await countRowsByRange(executor, 'review_logs', ownerId, days, 1);
+  const lessonCounts = await countRowsByRange(executor, 'lesson_completions', ownerId, days, 1);
   return days.map((_, index) => reviewCounts[index] !== 0 || lessonCounts[index] !== 0);
 }
 

@@ -2,8 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
 import { useCards, useOwnerId } from '@/data/cards';
-import { countReviews } from '@/data/cards/reviews';
-import { countCompletions } from '@/data/lessons/completions';
+import { countRowsByRange } from '@/data/count-rows';
 import { useRuntime } from '@/data/runtime-context';
 import { useProgressQueryKey } from '@/data/sync';
 import { getCalendarDay, type TimeRange } from '@/lib/calendar-day';
@@ -48,13 +47,13 @@ export function useStreak(): number | undefined {
 /** Returns the number of reviews on each of `days`, or undefined while they are read. */
 export function useReviewCounts(days: readonly TimeRange[]): number[] | undefined {
   return useActivityQuery(`reviews-${JSON.stringify(days)}`, (executor, ownerId) =>
-    countReviews(executor, ownerId, days),
+    countRowsByRange(executor, 'review_logs', ownerId, days),
   );
 }
 
 /** Returns the number of finished lessons on each of `days`, or undefined while they are read. */
 export function useLessonCounts(days: readonly TimeRange[]): number[] | undefined {
   return useActivityQuery(`lessons-${JSON.stringify(days)}`, (executor, ownerId) =>
-    countCompletions(executor, ownerId, days),
+    countRowsByRange(executor, 'lesson_completions', ownerId, days),
   );
 }
