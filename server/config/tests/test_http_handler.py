@@ -31,20 +31,32 @@ def test_streamed_file_is_sent_whole():
     assert response.content == Path(find("admin/css/base.css")).read_bytes()
 
 
-def test_request_starts_and_finishes_on_one_pooled_thread():
+def record_request_threads():
+    """Returns the threads on which one request started and finished."""
     threads = []
 
     def record_thread(**kwargs):
         threads.append(threading.current_thread())
 
-    # The signals hold weak references, so the receiver ends with this test.
+    # The signals hold weak references, so the receiver ends with this call.
     signals.request_started.connect(record_thread)
     signals.request_finished.connect(record_thread)
 
     send_request("GET", "/health")
 
-    start_thread, finish_thread = threads
-    assert (finish_thread, start_thread.is_alive()) == (start_thread, True)
+    return threads
+
+
+def test_request_finishes_on_the_thread_that_started_it():
+    start_thread, finish_thread = record_request_threads()
+
+    assert finish_thread is start_thread
+
+
+def test_thread_stays_in_the_pool_after_its_request():
+    start_thread, _ = record_request_threads()
+
+    assert start_thread.is_alive()
 
 
 def test_client_that_disconnects_mid_upload_gets_no_response():

@@ -1,3 +1,4 @@
+import asyncio
 import json
 import threading
 from urllib.parse import urlsplit
@@ -64,6 +65,25 @@ def test_reply_is_published_while_the_assessment_runs(driver, tutor, monkeypatch
     monkeypatch.setattr(SocketPublisher, "publish_reply", lambda self, turn: barrier.wait())
 
     assert driver.submit_answer()["isAssessed"] is True
+
+
+def test_turn_finishes_while_its_events_are_still_being_sent(driver, monkeypatch):
+    pending_types = []
+
+    async def send_without_finishing(group, message):
+        pending_types.append(message["event"]["type"])
+        try:
+            await asyncio.Event().wait()
+        finally:
+            pending_types.remove(message["event"]["type"])
+
+    async def submit_turn():
+        await sync_to_async(driver.submit)()
+        return list(pending_types)
+
+    monkeypatch.setattr(get_channel_layer(), "group_send", send_without_finishing)
+
+    assert async_to_sync(submit_turn)() == ["transcript", "reply"]
 
 
 def test_socket_receives_nothing_from_another_talk(driver, create_driver):
