@@ -4,8 +4,8 @@ import { createCardStore } from '@/data/cards/card-store';
 import { selectCards } from '@/data/cards/card-table';
 import { Grade } from '@/data/cards/review-types';
 import { saveReview, undoReview } from '@/data/cards/reviews';
-import { countRowsByRange } from '@/data/count-rows';
 import { createStampClock } from '@/data/cards/stamp-clock';
+import { countRowsByRange } from '@/data/count-rows';
 import { createDatabase, MIGRATIONS } from '@/lib/database';
 
 import { countStreakDays } from './streak';
